@@ -1,0 +1,45 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@generated/(.*)$': '<rootDir>/generated/$1',
+  '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs',
+};
+
+/** A project that runs in plain Node, without React Native. */
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    moduleNameMapper,
+    transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+    transformIgnorePatterns: ['/node_modules/(?!(unpdf|expo)/)'],
+  };
+}
+
+/** A project that renders components under the Jest preset of `platform`. */
+function createPhoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.tsx'],
+    moduleNameMapper,
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(unpdf|'),
+    ),
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('node', ['<rootDir>/{src,dev,scripts,server,tests/integration}/**/*.test.ts']),
+    createNodeProject('published', ['<rootDir>/tests/published/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
