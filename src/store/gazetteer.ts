@@ -1,0 +1,15 @@
+import type { Gazetteer, Place } from '@/domain/geography/gazetteer';
+import { createPlaceSearch } from '@/domain/geography/search-places';
+
+interface LoadedGazetteer {
+  searchPlaces: (query: string) => Place[];
+}
+
+let loadedGazetteer: LoadedGazetteer | undefined;
+
+/** Evaluates the bundled gazetteer on the first call, so that it adds nothing to the launch. */
+export function loadGazetteer(): LoadedGazetteer {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import statement would be evaluated at launch
+  loadedGazetteer ??= { searchPlaces: createPlaceSearch(require('@generated/gazetteer.json') as Gazetteer) };
+  return loadedGazetteer;
+}
