@@ -2,10 +2,14 @@ import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 function runProbe(timeZone: string): Record<string, unknown> {
-  const output = execFileSync(process.execPath, ['--import', 'tsx', path.join(__dirname, 'time-zone-probe.ts')], {
-    env: { ...process.env, TZ: timeZone },
-    encoding: 'utf8',
-  });
+  const output = execFileSync(
+    process.execPath,
+    ['--import', 'tsx', path.join(__dirname, 'time-zone-probe.ts')],
+    {
+      env: { ...process.env, TZ: timeZone },
+      encoding: 'utf8',
+    },
+  );
   return JSON.parse(output);
 }
 

@@ -1,6 +1,6 @@
 import { getWeekdayOfDayIndex } from '@/domain/dates/civil-date';
 import { listHolidays } from '@/domain/dates/holidays';
-import { getPaydayForWorkDate, listPaydays, payrollProviderSchema, type PayrollProvider } from '@/domain/dates/pay-dates';
+import { getPaydayForWorkDate, listPaydays, type PayrollProvider } from '@/domain/dates/pay-dates';
 import { getLeaveYear } from '@/domain/dates/pay-periods';
 import { scheduleHolidays } from '@/domain/schedule/in-lieu-holidays';
 
@@ -9,25 +9,13 @@ import { testPublishedCases } from './published-values';
 
 const WEEKDAY_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
-/** A provider with several pay cycles, named without one, means its main cycle. */
-const MAIN_CYCLES: Record<string, PayrollProvider> = {
-  dfas: 'dfas_friday',
-  ibc: 'ibc_tuesday',
-  ibc_groups_1_4: 'ibc_tuesday',
-  ibc_groups_2_3: 'ibc_friday',
-};
-
-function parseProvider(name: string): PayrollProvider {
-  return MAIN_CYCLES[name] ?? payrollProviderSchema.parse(name);
-}
-
 testPublishedCases('federal/calendar.json', {
-  deposit_date: (input: { payroll_provider: string; pay_period_start_date: string }) => ({
-    deposit_date: getPaydayForWorkDate(input.pay_period_start_date, parseProvider(input.payroll_provider)).payDate,
+  deposit_date: (input: { payroll_provider: PayrollProvider; pay_period_start_date: string }) => ({
+    deposit_date: getPaydayForWorkDate(input.pay_period_start_date, input.payroll_provider).payDate,
   }),
 
-  pay_date_count: (input: { payroll_provider: string; calendar_year: number }) => ({
-    pay_date_count: listPaydays(input.calendar_year, parseProvider(input.payroll_provider)).length,
+  pay_date_count: (input: { payroll_provider: PayrollProvider; calendar_year: number }) => ({
+    pay_date_count: listPaydays(input.calendar_year, input.payroll_provider).length,
   }),
 
   leave_year: (input: { leave_year: number }) => {
@@ -43,12 +31,19 @@ testPublishedCases('federal/calendar.json', {
   observed_holidays: (input: { year: number; schedule: string }) => {
     expect(input.schedule).toBe('monday_to_friday');
     const calendar = createTestCalendar();
-    return { dates: listHolidays(input.year).map((holiday) => calendar.getHoliday(holiday.date)?.observedDate) };
+    return {
+      dates: listHolidays(input.year).map((holiday) => calendar.getHoliday(holiday.date)?.observedDate),
+    };
   },
 
   in_lieu_of_holiday: (input: { days_off: string[]; holiday_dates: string[] }) => {
     const holidays = [...input.holiday_dates].sort().map((date) => ({ name: date, date }));
-    const isWorkday = (dayIndex: number) => !input.days_off.includes(WEEKDAY_NAMES[getWeekdayOfDayIndex(dayIndex)] ?? '');
-    return { observed_dates: scheduleHolidays(holidays, isWorkday).map((holiday) => holiday.observedDate).sort() };
+    const isWorkday = (dayIndex: number) =>
+      !input.days_off.includes(WEEKDAY_NAMES[getWeekdayOfDayIndex(dayIndex)] ?? '');
+    return {
+      observed_dates: scheduleHolidays(holidays, isWorkday)
+        .map((holiday) => holiday.observedDate)
+        .sort(),
+    };
   },
 });

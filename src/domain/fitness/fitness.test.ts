@@ -1,4 +1,10 @@
-import { getFitnessWeek, listActivitySuggestions, listLoggedWeeks, listRecentWeeks, type FitnessEntry } from './fitness';
+import {
+  getFitnessWeek,
+  listActivitySuggestions,
+  listLoggedWeeks,
+  listRecentWeeks,
+  type FitnessEntry,
+} from './fitness';
 
 const entries: FitnessEntry[] = [
   { id: '1', date: '2026-12-22', minutes: 20, activity: 'Swim' },
@@ -12,7 +18,9 @@ test('a week totals the minutes from Sunday through Saturday', () => {
 });
 
 test('recent weeks include a week without entries', () => {
-  expect(listRecentWeeks(entries, '2027-01-13', 4).map((week) => week.totalMinutes)).toEqual([20, 0, 30, 105]);
+  expect(listRecentWeeks(entries, '2027-01-13', 4).map((week) => week.totalMinutes)).toEqual([
+    20, 0, 30, 105,
+  ]);
 });
 
 test('logged weeks are newest first and stop at the limit', () => {
@@ -20,5 +28,10 @@ test('logged weeks are newest first and stop at the limit', () => {
 });
 
 test('suggestions list recent activities once, before the defaults', () => {
-  expect(listActivitySuggestions(entries, ['Walk', 'Run', 'Bike', 'Yoga'])).toEqual(['Weights', 'Run', 'Swim', 'Walk']);
+  expect(listActivitySuggestions(entries, ['Walk', 'Run', 'Bike', 'Yoga'])).toEqual([
+    'Weights',
+    'Run',
+    'Swim',
+    'Walk',
+  ]);
 });

@@ -10,7 +10,10 @@ export const MAX_WEEKLY_ALLOWANCE_MINUTES = 2400;
 export const fitnessEntrySchema = z.object({
   id: z.string(),
   date: civilDateSchema,
-  minutes: z.int('minutes_out_of_range').min(1, 'minutes_out_of_range').max(MAX_ENTRY_MINUTES, 'minutes_out_of_range'),
+  minutes: z
+    .int('minutes_out_of_range')
+    .min(1, 'minutes_out_of_range')
+    .max(MAX_ENTRY_MINUTES, 'minutes_out_of_range'),
   activity: z.string().trim().min(1, 'activity_empty').max(MAX_ACTIVITY_LENGTH, 'activity_too_long'),
 });
 
@@ -32,7 +35,9 @@ export interface FitnessWeek {
 }
 
 function sortNewestFirst(entries: readonly FitnessEntry[]): FitnessEntry[] {
-  return [...entries].reverse().sort((left, right) => Number(right.date > left.date) - Number(right.date < left.date));
+  return [...entries]
+    .reverse()
+    .sort((left, right) => Number(right.date > left.date) - Number(right.date < left.date));
 }
 
 /** The Sunday-to-Saturday week that contains `date`. */
@@ -45,7 +50,11 @@ export function getFitnessWeek(entries: readonly FitnessEntry[], date: CivilDate
 }
 
 /** The `weekCount` weeks that end with the week of `date`, oldest first, empty weeks included. */
-export function listRecentWeeks(entries: readonly FitnessEntry[], date: CivilDate, weekCount: number): FitnessWeek[] {
+export function listRecentWeeks(
+  entries: readonly FitnessEntry[],
+  date: CivilDate,
+  weekCount: number,
+): FitnessWeek[] {
   return Array.from({ length: weekCount }, (_, index) =>
     getFitnessWeek(entries, addDays(date, (index + 1 - weekCount) * DAYS_PER_WEEK)),
   );
@@ -64,7 +73,10 @@ export function listLoggedWeeks(entries: readonly FitnessEntry[], maxWeekCount: 
 }
 
 /** Distinct activities, most recently logged first, followed by those of `defaults` that are not among them. */
-export function listActivitySuggestions(entries: readonly FitnessEntry[], defaults: readonly string[]): string[] {
+export function listActivitySuggestions(
+  entries: readonly FitnessEntry[],
+  defaults: readonly string[],
+): string[] {
   const activitiesByKey = new Map<string, string>();
   for (const activity of [...sortNewestFirst(entries).map((entry) => entry.activity), ...defaults]) {
     if (!activitiesByKey.has(activity.toLowerCase())) activitiesByKey.set(activity.toLowerCase(), activity);

@@ -23,8 +23,12 @@ export function getCeilingHours({ rules, settings }: LeaveContext): number {
 /** A tier applies from the first period that starts on or after its service anniversary (5 U.S.C. 6303(c)). */
 export function getAccrualTier(context: LeaveContext, periodStartDate: CivilDate): AccrualTier {
   const { rules, settings, serviceComputationDate } = context;
-  const selectedTier = rules.annualAccrualTiers.find((tier) => tier.hoursPerPeriod === settings.annualHoursPerPeriod);
-  const serviceYears = serviceComputationDate ? countFullYearsBetween(serviceComputationDate, periodStartDate) : 0;
+  const selectedTier = rules.annualAccrualTiers.find(
+    (tier) => tier.hoursPerPeriod === settings.annualHoursPerPeriod,
+  );
+  const serviceYears = serviceComputationDate
+    ? countFullYearsBetween(serviceComputationDate, periodStartDate)
+    : 0;
   return selectedTier ?? selectRow(rules.annualAccrualTiers, 'minimumServiceYears', serviceYears);
 }
 
@@ -35,9 +39,14 @@ export function getNextAccrualTier(
 ): { tier: AccrualTier; startDate: CivilDate } | null {
   const { rules, settings, serviceComputationDate } = context;
   const { minimumServiceYears } = getAccrualTier(context, periodStartDate);
-  const tier = rules.annualAccrualTiers.find((candidate) => candidate.minimumServiceYears > minimumServiceYears);
+  const tier = rules.annualAccrualTiers.find(
+    (candidate) => candidate.minimumServiceYears > minimumServiceYears,
+  );
   if (!tier || !serviceComputationDate || settings.annualHoursPerPeriod !== null) return null;
-  return { tier, startDate: getPayPeriodStartOnOrAfter(addYears(serviceComputationDate, tier.minimumServiceYears)) };
+  return {
+    tier,
+    startDate: getPayPeriodStartOnOrAfter(addYears(serviceComputationDate, tier.minimumServiceYears)),
+  };
 }
 
 export function getAccrualHours(context: LeaveContext, kind: LeaveKind, period: PayPeriod): number {

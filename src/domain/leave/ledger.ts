@@ -1,5 +1,11 @@
 import { addDays, countDaysBetween, type CivilDate } from '../dates/civil-date';
-import { DAYS_PER_PAY_PERIOD, getLeaveYear, getPayPeriod, type LeaveYear, type PayPeriod } from '../dates/pay-periods';
+import {
+  DAYS_PER_PAY_PERIOD,
+  getLeaveYear,
+  getPayPeriod,
+  type LeaveYear,
+  type PayPeriod,
+} from '../dates/pay-periods';
 import type { LeaveKind } from '../schedule/day-mark';
 import { listLeaveCharges } from '../schedule/leave-charges';
 import { roundHours } from '../schedule/premium-hours';
@@ -23,7 +29,12 @@ export interface UseOrLose {
 }
 
 /** The hours charged from `startDate` through `endDate`, keyed by the count of pay periods since `startDate`. */
-function sumUsedHoursByPeriodIndex({ calendar }: LeaveContext, kind: LeaveKind, startDate: CivilDate, endDate: CivilDate) {
+function sumUsedHoursByPeriodIndex(
+  { calendar }: LeaveContext,
+  kind: LeaveKind,
+  startDate: CivilDate,
+  endDate: CivilDate,
+) {
   const hoursByPeriodIndex = new Map<number, number>();
   for (const date of calendar.marksByDate.keys()) {
     if (date < startDate || date > endDate) continue;
@@ -72,5 +83,10 @@ export function getUseOrLose(context: LeaveContext, date: CivilDate): UseOrLose 
   const yearEndHours = getLeaveBalance(context, 'annual', leaveYear.endDate);
   if (yearEndHours === null) return null;
   const ceilingHours = getCeilingHours(context);
-  return { leaveYear, ceilingHours, yearEndHours, hours: roundHours(Math.max(0, yearEndHours - ceilingHours)) };
+  return {
+    leaveYear,
+    ceilingHours,
+    yearEndHours,
+    hours: roundHours(Math.max(0, yearEndHours - ceilingHours)),
+  };
 }

@@ -1,4 +1,8 @@
-import { createTestCalendar, createTestMark, createTestWheel } from '../../../tests/support/schedule-fixtures';
+import {
+  createTestCalendar,
+  createTestMark,
+  createTestWheel,
+} from '../../../tests/support/schedule-fixtures';
 import { findExportRangeError, listExportItems } from './export-items';
 import type { WorkCalendar } from './work-calendar';
 
@@ -20,7 +24,9 @@ describe('listExportItems', () => {
   });
 
   it('omits the shift of an excused holiday', () => {
-    expect(listCategories(createTestCalendar({ wheel: { ...wheel, worksHolidays: false } }), '2027-01-18')).toEqual(['holidays']);
+    expect(
+      listCategories(createTestCalendar({ wheel: { ...wheel, worksHolidays: false } }), '2027-01-18'),
+    ).toEqual(['holidays']);
   });
 
   it('omits the weekends of a fixed schedule', () => {

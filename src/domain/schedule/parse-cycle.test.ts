@@ -25,7 +25,9 @@ describe('parseCycle', () => {
   });
 
   it('reports the day count of a cycle above 56 days', () => {
-    expect(parseCycle('D'.repeat(57), BUILT_IN_SHIFTS)).toEqual({ error: { code: 'cycle_too_long', dayCount: 57 } });
+    expect(parseCycle('D'.repeat(57), BUILT_IN_SHIFTS)).toEqual({
+      error: { code: 'cycle_too_long', dayCount: 57 },
+    });
   });
 
   it('rejects a huge repeat count without expanding it', () => {
@@ -33,6 +35,8 @@ describe('parseCycle', () => {
   });
 
   it('reports the whole word that contains an unknown code', () => {
-    expect(parseCycle('D D Dusk', BUILT_IN_SHIFTS)).toEqual({ error: { code: 'cycle_unknown_code', text: 'DUSK' } });
+    expect(parseCycle('D D Dusk', BUILT_IN_SHIFTS)).toEqual({
+      error: { code: 'cycle_unknown_code', text: 'DUSK' },
+    });
   });
 });

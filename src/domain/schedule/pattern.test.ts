@@ -2,13 +2,22 @@ import fc from 'fast-check';
 
 import { createTestCalendar, createTestWheel } from '../../../tests/support/schedule-fixtures';
 import { toDayIndex } from '../dates/civil-date';
-import { createPattern, createWheelPattern, getHoursPerPayPeriod, getPatternShift, type Pattern } from './pattern';
+import {
+  createPattern,
+  createWheelPattern,
+  getHoursPerPayPeriod,
+  getPatternShift,
+  type Pattern,
+} from './pattern';
 import { DEFAULT_SCHEDULE, moveFiveFourNineDay, WEEKDAY_OFFSETS } from './schedule';
 
 const PERIOD_START = toDayIndex('2027-01-10');
 
 function listPeriodHours(pattern: Pattern, startDayIndex = PERIOD_START): number[] {
-  return Array.from({ length: 14 }, (_, offset) => getPatternShift(pattern, startDayIndex + offset)?.hours ?? 0);
+  return Array.from(
+    { length: 14 },
+    (_, offset) => getPatternShift(pattern, startDayIndex + offset)?.hours ?? 0,
+  );
 }
 
 describe('fixed patterns', () => {
@@ -56,7 +65,9 @@ describe('wheels', () => {
       (notation, cycleOffset) => {
         const pattern = createWheelPattern(createTestWheel(notation));
         const startDayIndex = PERIOD_START + cycleOffset * notation.length;
-        const codes = [...notation].map((_, index) => getPatternShift(pattern, startDayIndex + index)?.code ?? '-');
+        const codes = [...notation].map(
+          (_, index) => getPatternShift(pattern, startDayIndex + index)?.code ?? '-',
+        );
         expect(codes.join('')).toBe(notation);
       },
     );

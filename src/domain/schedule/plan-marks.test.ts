@@ -2,11 +2,21 @@ import { createTestCalendar, createTestMark } from '../../../tests/support/sched
 import { listLeaveCharges, sumLeaveHours } from './leave-charges';
 import { planMarks, type MarkRequest } from './plan-marks';
 
-const request: MarkRequest = { kind: 'annual', startDate: '2027-01-12', endDate: '2027-01-12', hours: null, note: '' };
+const request: MarkRequest = {
+  kind: 'annual',
+  startDate: '2027-01-12',
+  endDate: '2027-01-12',
+  hours: null,
+  note: '',
+};
 
 describe('planMarks', () => {
   it('charges each workday of a range its scheduled hours, and skips days off and holidays', () => {
-    const plan = planMarks(createTestCalendar({ type: 'aws549' }), { ...request, startDate: '2027-01-14', endDate: '2027-01-19' });
+    const plan = planMarks(createTestCalendar({ type: 'aws549' }), {
+      ...request,
+      startDate: '2027-01-14',
+      endDate: '2027-01-19',
+    });
     expect(plan).toMatchObject({
       totalHours: 26,
       marks: [
@@ -24,11 +34,18 @@ describe('planMarks', () => {
 
   it('makes the hours of an edited mark available again', () => {
     const mark = createTestMark('2027-01-12', 'sick');
-    expect(planMarks(createTestCalendar({ marks: [mark] }), { ...request, replacedMarkId: mark.id })).toMatchObject({ totalHours: 8 });
+    expect(
+      planMarks(createTestCalendar({ marks: [mark] }), { ...request, replacedMarkId: mark.id }),
+    ).toMatchObject({ totalHours: 8 });
   });
 
   it('allows a custom mark on a day off', () => {
-    const plan = planMarks(createTestCalendar(), { ...request, kind: 'custom', startDate: '2027-01-10', endDate: '2027-01-10' });
+    const plan = planMarks(createTestCalendar(), {
+      ...request,
+      kind: 'custom',
+      startDate: '2027-01-10',
+      endDate: '2027-01-10',
+    });
     expect(plan).toMatchObject({ marks: [{ date: '2027-01-10', hours: 0 }] });
   });
 
@@ -56,12 +73,20 @@ describe('listLeaveCharges', () => {
   });
 
   it('charges nothing for planned leave on a day that a new pattern has off', () => {
-    const calendar = createTestCalendar({ type: 'aws410', patternChangeDate: '2027-01-11', marks: [fridayLeave] });
+    const calendar = createTestCalendar({
+      type: 'aws410',
+      patternChangeDate: '2027-01-11',
+      marks: [fridayLeave],
+    });
     expect(sumLeaveHours(listLeaveCharges(calendar, '2027-01-15'))).toBe(0);
   });
 
   it('keeps the charge for leave taken before the pattern changed', () => {
-    const calendar = createTestCalendar({ type: 'aws410', patternChangeDate: '2027-02-01', marks: [fridayLeave] });
+    const calendar = createTestCalendar({
+      type: 'aws410',
+      patternChangeDate: '2027-02-01',
+      marks: [fridayLeave],
+    });
     expect(sumLeaveHours(listLeaveCharges(calendar, '2027-01-15'))).toBe(8);
   });
 });

@@ -1,5 +1,14 @@
 import { createTestWheel } from '../../../tests/support/schedule-fixtures';
-import { BUILT_IN_SHIFTS, offsetWheel, removeShift, resizeCycle, shiftSchema, upsertShift, wheelSchema, type Shift } from './wheel';
+import {
+  BUILT_IN_SHIFTS,
+  offsetWheel,
+  removeShift,
+  resizeCycle,
+  shiftSchema,
+  upsertShift,
+  wheelSchema,
+  type Shift,
+} from './wheel';
 import { WHEEL_TEMPLATES } from './wheel-templates';
 
 const midShift: Shift = { code: 'M', name: 'Mid', color: 'green', startMinute: 660, hours: 10 };
@@ -21,7 +30,9 @@ describe('wheelSchema', () => {
 
 describe('shiftSchema', () => {
   it('rejects more than 24 hours', () => {
-    expect(shiftSchema.safeParse({ ...midShift, hours: 25 }).error?.issues[0]?.message).toBe('hours_above_day');
+    expect(shiftSchema.safeParse({ ...midShift, hours: 25 }).error?.issues[0]?.message).toBe(
+      'hours_above_day',
+    );
   });
 
   it('normalizes the code', () => {

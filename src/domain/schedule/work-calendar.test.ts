@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import { createTestCalendar, createTestMark, createTestWheel } from '../../../tests/support/schedule-fixtures';
+import {
+  createTestCalendar,
+  createTestMark,
+  createTestWheel,
+} from '../../../tests/support/schedule-fixtures';
 import { getCalendarDay, listInLieuChoices, listMonthWeeks } from './calendar-days';
 import { listUpcomingItems } from './coming-up';
 import { listHolidays } from '../dates/holidays';
@@ -40,24 +44,32 @@ describe('in-lieu-of holidays', () => {
   });
 
   it('assigns no day in a cycle without workdays', () => {
-    expect(createTestCalendar({ wheel: createTestWheel('-') }).getHoliday('2027-07-04')?.observedDate).toBeNull();
+    expect(
+      createTestCalendar({ wheel: createTestWheel('-') }).getHoliday('2027-07-04')?.observedDate,
+    ).toBeNull();
   });
 
   it('never assigns two holidays the same day', () => {
-    const property = fc.property(fc.stringMatching(/^[D-]{1,56}$/), fc.integer({ min: 2000, max: 2090 }), (notation, year) => {
-      const calendar = createTestCalendar({ wheel: createTestWheel(notation) });
-      const observedDates = [...listHolidays(year), ...listHolidays(year + 1)].flatMap(
-        (holiday) => calendar.getHoliday(holiday.date)?.observedDate ?? [],
-      );
-      expect(new Set(observedDates).size).toBe(observedDates.length);
-    });
+    const property = fc.property(
+      fc.stringMatching(/^[D-]{1,56}$/),
+      fc.integer({ min: 2000, max: 2090 }),
+      (notation, year) => {
+        const calendar = createTestCalendar({ wheel: createTestWheel(notation) });
+        const observedDates = [...listHolidays(year), ...listHolidays(year + 1)].flatMap(
+          (holiday) => calendar.getHoliday(holiday.date)?.observedDate ?? [],
+        );
+        expect(new Set(observedDates).size).toBe(observedDates.length);
+      },
+    );
     fc.assert(property, { seed: 3, numRuns: 300 });
   });
 });
 
 describe('Inauguration Day', () => {
   it('is a holiday where it is observed', () => {
-    expect(createTestCalendar({ observesInaugurationDay: true }).getHoliday('2033-01-20')?.observedDate).toBe('2033-01-20');
+    expect(createTestCalendar({ observesInaugurationDay: true }).getHoliday('2033-01-20')?.observedDate).toBe(
+      '2033-01-20',
+    );
   });
 
   it('is a workday elsewhere', () => {
@@ -65,13 +77,17 @@ describe('Inauguration Day', () => {
   });
 
   it('has no in-lieu-of day', () => {
-    expect(createTestCalendar({ observesInaugurationDay: true }).getHoliday('2029-01-20')?.observedDate).toBeNull();
+    expect(
+      createTestCalendar({ observesInaugurationDay: true }).getHoliday('2029-01-20')?.observedDate,
+    ).toBeNull();
   });
 });
 
 describe('calendar days', () => {
   it('distinguishes a holiday on a day off from its in-lieu-of day', () => {
-    const roles = ['2027-12-24', '2027-12-25'].map((date) => getCalendarDay(createTestCalendar(), 'gsa', date).holiday?.role);
+    const roles = ['2027-12-24', '2027-12-25'].map(
+      (date) => getCalendarDay(createTestCalendar(), 'gsa', date).holiday?.role,
+    );
     expect(roles).toEqual(['in_lieu', 'on_day_off']);
   });
 
@@ -82,7 +98,11 @@ describe('calendar days', () => {
 
   it('shows the 27th pay date of 2026', () => {
     const days = listMonthWeeks(createTestCalendar(), 'gsa', '2026-12-01').flatMap((week) => week.days);
-    expect(days.filter((day) => day.payday).map((day) => day.date)).toEqual(['2026-12-04', '2026-12-18', '2026-12-31']);
+    expect(days.filter((day) => day.payday).map((day) => day.date)).toEqual([
+      '2026-12-04',
+      '2026-12-18',
+      '2026-12-31',
+    ]);
   });
 });
 
