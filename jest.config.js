@@ -41,5 +41,6 @@ module.exports = {
     createNodeProject('published', ['<rootDir>/tests/published/**/*.test.ts']),
     createPhoneProject('ios'),
     createPhoneProject('android'),
+    createNodeProject('browser', ['<rootDir>/tests/e2e/**/*.test.ts']),
   ],
 };

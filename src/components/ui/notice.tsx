@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, useTheme, type Tone } from '@/theme';
+
+import { Button, IconButton } from './button';
+import { Icon, type IconName } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  accent: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'alert-circle',
+  danger: 'alert-circle',
+  violet: 'information-circle',
+  neutral: 'information-circle-outline',
+};
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+  onDismiss?: () => void;
+}
+
+/** A tinted message: a confirmation, a warning or an error, with at most one action. */
+export function Notice({ message, title, tone = 'accent', icon, action, onDismiss }: NoticeProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />
+      <Column gap={2} fill>
+        {title ? <Text variant="strong">{title}</Text> : null}
+        <Text
+          variant="caption"
+          weight={title ? 'regular' : 'medium'}
+          color={title ? 'text' : tone}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {action && <Button variant="link" {...action} style={styles.action} />}
+      </Column>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton
+            icon="close"
+            size={18}
+            color="textMuted"
+            accessibilityLabel="Dismiss"
+            onPress={onDismiss}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 10, padding: spacing.md, borderRadius: radii.button },
+  message: { paddingTop: 1 },
+  action: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -10 },
+  dismiss: { margin: -spacing.md, marginLeft: -spacing.sm },
+});

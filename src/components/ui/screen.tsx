@@ -1,0 +1,144 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactNode } from 'react';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { contentColumn, createStyles, spacing } from '@/theme';
+
+import { Row } from './layout';
+import { StackHeader, TabHeader } from './screen-header';
+import { Text } from './text';
+
+/** The scroll offset at which a hero card's figure has left the screen. */
+const HERO_SCROLL_OFFSET = 110;
+
+interface ScreenProps {
+  /** A large title in a tab; Back and a centred title on a pushed screen. */
+  title?: string;
+  actions?: ReactNode;
+  /** Replaces the standard header. */
+  header?: ReactNode;
+  /** Stays below the header while the content scrolls. */
+  toolbar?: ReactNode;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** The screen's answer, shown compactly once the hero card has scrolled away. */
+  summary?: { label: string; value: string };
+  /** False when the content is its own virtualised list; it then fills the screen and pads its own end. */
+  isScrollable?: boolean;
+  /** A change of this key scrolls back to the top. */
+  scrollKey?: string | number;
+  children: ReactNode;
+}
+
+export function Screen({
+  title = '',
+  actions,
+  header,
+  toolbar,
+  footer,
+  summary,
+  isScrollable = true,
+  scrollKey,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isInTab = tabBarHeight !== undefined;
+  const bottomInset = isInTab ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
+  const Header = isInTab ? TabHeader : StackHeader;
+
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
+    setIsHeroHidden(event.nativeEvent.contentOffset.y > HERO_SCROLL_OFFSET);
+  }
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[styles.column, styles.header]}>
+        {header ?? <Header title={title} actions={actions} />}
+        {toolbar}
+      </View>
+      <View style={styles.body}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            key={scrollKey}
+            bottomOffset={footerHeight + 2 * spacing.xl}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+            onScroll={summary && handleScroll}
+            scrollEventThrottle={32}
+          >
+            <View
+              style={[
+                styles.column,
+                styles.content,
+                { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+              ]}
+            >
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.column, styles.content, styles.body]}>{children}</View>
+        )}
+        {summary && isHeroHidden && (
+          <Animated.View aria-hidden entering={FadeIn.duration(120)} style={styles.summary}>
+            <Row justify="space-between" style={styles.column}>
+              <Text variant="caption" color="textMuted" style={styles.summaryLabel}>
+                {summary.label}
+              </Text>
+              <Text variant="heading">{summary.value}</Text>
+            </Row>
+          </Animated.View>
+        )}
+      </View>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}
+          >
+            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { ...contentColumn, paddingHorizontal: spacing.lg },
+  header: { paddingVertical: spacing.xs, gap: spacing.xs },
+  body: { flex: 1 },
+  content: { gap: spacing.md, paddingTop: spacing.sm },
+  summary: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.heroBorder,
+    backgroundColor: colors.hero,
+  },
+  summaryLabel: { flexShrink: 1 },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  footerContent: { gap: spacing.sm },
+}));

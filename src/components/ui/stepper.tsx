@@ -1,0 +1,74 @@
+import { playSelectionHaptic } from '@/services/haptics';
+import { createStyles, radii } from '@/theme';
+
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+interface StepperRowProps {
+  label: string;
+  subtitle?: string;
+  value: number;
+  onChange: (value: number) => void;
+  minimum?: number;
+  maximum: number;
+  increment?: number;
+  formatValue?: (value: number) => string;
+}
+
+/** The buttons are labelled "Decrease <label>" and "Increase <label>". */
+export function StepperRow({
+  label,
+  subtitle,
+  value,
+  onChange,
+  minimum = 0,
+  maximum,
+  increment = 1,
+  formatValue = String,
+}: StepperRowProps) {
+  const styles = useStyles();
+
+  function changeBy(difference: number) {
+    playSelectionHaptic();
+    const nextValue = Number((value + difference).toFixed(6));
+    onChange(Math.min(maximum, Math.max(minimum, nextValue)));
+  }
+
+  return (
+    <Row>
+      <Column gap={0} fill>
+        <Text>{label}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <Row gap={0} style={styles.stepper}>
+        <IconButton
+          icon="remove"
+          size={20}
+          accessibilityLabel={`Decrease ${label}`}
+          disabled={value <= minimum}
+          onPress={() => changeBy(-increment)}
+        />
+        <Text variant="strong" align="center" aria-live="polite" style={styles.value}>
+          {formatValue(value)}
+        </Text>
+        <IconButton
+          icon="add"
+          size={20}
+          accessibilityLabel={`Increase ${label}`}
+          disabled={value >= maximum}
+          onPress={() => changeBy(increment)}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  stepper: { borderRadius: radii.field, backgroundColor: colors.surface },
+  value: { minWidth: 40 },
+}));

@@ -1,0 +1,46 @@
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import {
+  fontFamilies,
+  typography,
+  useTheme,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '@/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: TextStyle['textAlign'];
+}
+
+/** Display sizes are already large, so the system text size scales them less. */
+const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = { amount: 1.2, title: 1.4, figure: 1.6 };
+const DEFAULT_MAXIMUM_FONT_SCALE = 2;
+
+const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
+
+/** Inter's tabular feature also widens hyphens and colons, so it applies only to text that is a figure. */
+const FIGURE_PATTERN = /^[\s\d$%+−×÷=.,hkM]+$/;
+
+export function Text({ variant = 'body', color = 'text', weight, align, style, ...textProps }: TextProps) {
+  const { colors } = useTheme();
+  const { children } = textProps;
+  const isFigure =
+    typeof children === 'number' || (typeof children === 'string' && FIGURE_PATTERN.test(children));
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant] ?? DEFAULT_MAXIMUM_FONT_SCALE}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        isFigure && TABULAR_DIGITS,
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { createContext, useContext, type ComponentType } from 'react';
+
+import type { BillingService } from './billing';
+import type { CalendarService } from './calendar';
+import type { Clock } from './clock';
+import type { DatePickerProps } from './date-picker';
+import type { DocumentService } from './documents';
+import type { KeyValueStorage } from './storage';
+
+/** Everything that the app needs from outside. An entry point passes it to `registerApp`. */
+export interface Services {
+  billing: BillingService;
+  calendar: CalendarService;
+  clock: Clock;
+  documents: DocumentService;
+  storage: KeyValueStorage;
+  /** Opens the app's page in the phone's settings. */
+  openSystemSettings(): Promise<void>;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Rendered above every screen. */
+  Overlay?: ComponentType;
+}
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

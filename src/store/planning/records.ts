@@ -1,0 +1,3 @@
+import type { StoredRecord } from '../persistence/stored-record';
+
+export const planningRecords: readonly StoredRecord<unknown>[] = [];

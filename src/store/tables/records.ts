@@ -1,0 +1,3 @@
+import type { StoredRecord } from '../persistence/stored-record';
+
+export const tableRecords: readonly StoredRecord<unknown>[] = [];

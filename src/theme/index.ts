@@ -1,0 +1,4 @@
+export * from './palette';
+export * from './spacing';
+export * from './theme';
+export * from './typography';
