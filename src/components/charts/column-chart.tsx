@@ -1,0 +1,88 @@
+import { G, Line, Rect } from 'react-native-svg';
+
+import { useTheme, type Tone } from '@/theme';
+
+import { ChartFrame, type ChartProps, type Plot } from './chart-frame';
+import { sampleEvenly } from './scale';
+
+const MAXIMUM_LABEL_COUNT = 6;
+const MAXIMUM_COLUMN_WIDTH = 32;
+const COLUMN_WIDTH_FRACTION = 0.72;
+const UNSELECTED_OPACITY = 0.62;
+
+interface ChartColumn {
+  label: string;
+  /** Stacked from the bottom, in the order of `tones`. */
+  values: readonly number[];
+}
+
+interface ColumnChartProps extends ChartProps {
+  columns: readonly ChartColumn[];
+  tones: readonly Tone[];
+  /** A dashed horizontal line, such as a goal. */
+  reference?: { value: number; tone: Tone };
+}
+
+function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+export function ColumnChart({ columns, tones, reference, ...frameProps }: ColumnChartProps) {
+  const { colors } = useTheme();
+  const getFraction = (index: number) => (index + 0.5) / columns.length;
+
+  function renderPlot(plot: Plot) {
+    const columnWidth = Math.min(MAXIMUM_COLUMN_WIDTH, (plot.width / columns.length) * COLUMN_WIDTH_FRACTION);
+    return (
+      <>
+        {columns.map(({ values }, columnIndex) => (
+          <G key={columnIndex} opacity={columnIndex === frameProps.selectedIndex ? 1 : UNSELECTED_OPACITY}>
+            {tones.map((tone, toneIndex) => {
+              const top = plot.getY(sumValues(values.slice(0, toneIndex + 1)));
+              const height = plot.getY(sumValues(values.slice(0, toneIndex))) - top;
+              return (
+                height > 0 && (
+                  <Rect
+                    key={tone}
+                    x={plot.getX(getFraction(columnIndex)) - columnWidth / 2}
+                    y={top}
+                    width={columnWidth}
+                    height={Math.max(1, height - 1)}
+                    rx={Math.min(4, columnWidth / 4)}
+                    fill={colors[`${tone}Fill`]}
+                  />
+                )
+              );
+            })}
+          </G>
+        ))}
+        {reference && (
+          <Line
+            x1={plot.getX(0)}
+            x2={plot.getX(1)}
+            y1={plot.getY(reference.value)}
+            y2={plot.getY(reference.value)}
+            stroke={colors[`${reference.tone}Fill`]}
+            strokeWidth={2}
+            strokeDasharray="6 4"
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ChartFrame
+      {...frameProps}
+      itemCount={columns.length}
+      getIndexAt={(fraction) => Math.floor(fraction * columns.length)}
+      minimumValue={0}
+      maximumValue={Math.max(reference?.value ?? 0, ...columns.map((column) => sumValues(column.values)))}
+      axisLabels={sampleEvenly(
+        columns.map((column, index) => ({ fraction: getFraction(index), text: column.label })),
+        MAXIMUM_LABEL_COUNT,
+      )}
+      renderPlot={renderPlot}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+export * from './column-chart';
+export * from './comparison-bars';
+export * from './line-chart';
+export { sampleEvenly } from './scale';
+export * from './step-chart';
+export * from './value-legend';
