@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { civilDateSchema } from '../dates/civil-date';
+import { DEFAULT_PAYROLL_PROVIDER, payrollProviderSchema } from '../dates/pay-dates';
+import { positionSchema } from '../pay/position';
+import { retirementPlanSchema } from '../tables/common-schemas';
+import { gradeSchema } from '../tables/pay-table-schema';
+import { taxLocationSchema } from '../tax/tax-location';
+
+/** A position with the places that tax it: what a saved position and a calculator trial hold. */
+export const jobSchema = z.object({ position: positionSchema, taxLocation: taxLocationSchema });
+
+export type Job = z.infer<typeof jobSchema>;
+
+export const profileSchema = z.object({
+  ...jobSchema.shape,
+  payrollProvider: payrollProviderSchema.default(DEFAULT_PAYROLL_PROVIDER),
+  retirementPlan: retirementPlanSchema.default('FERS_FRAE'),
+  /** Law enforcement, firefighters, air traffic controllers and others with the higher FERS rate. */
+  isSpecialCategory: z.boolean().default(false),
+  birthDate: civilDateSchema.optional(),
+  serviceComputationDate: civilDateSchema.optional(),
+  lastStepIncreaseDate: civilDateSchema.optional(),
+  fullPerformanceGrade: gradeSchema.optional(),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+
+/** The same person in `job`. The wait for a step increase carries over only at the same grade and step. */
+export function applyJob(profile: Profile, { position, taxLocation }: Job): Profile {
+  const isSameStep = position.grade === profile.position.grade && position.step === profile.position.step;
+  return {
+    ...profile,
+    position,
+    taxLocation,
+    lastStepIncreaseDate: isSameStep ? profile.lastStepIncreaseDate : undefined,
+  };
+}

@@ -1,0 +1,68 @@
+import type { LocalTaxGroup } from '../tables/local-tax-schema';
+import { memoizeByIdentity } from '../tables/memoize';
+import type { Tables } from '../tables/tables-schema';
+
+export type LocalJurisdiction = LocalTaxGroup['jurisdictions'][number] & { group: LocalTaxGroup };
+
+export type LocationSide = 'home' | 'work';
+
+/** Each state is indexed on first use, so that launch does not pay for Pennsylvania's 2,619 rows. */
+const getIndexesByState = memoizeByIdentity(
+  (_localTax: Tables['localTax']) => new Map<string, Map<string, LocalJurisdiction>>(),
+);
+
+function indexJurisdictions(tables: Tables, stateCode: string): Map<string, LocalJurisdiction> {
+  const indexesByState = getIndexesByState(tables.localTax);
+  let jurisdictionsByCode = indexesByState.get(stateCode);
+  if (!jurisdictionsByCode) {
+    jurisdictionsByCode = new Map();
+    for (const group of tables.localTax.groups.filter((candidate) => candidate.stateCode === stateCode)) {
+      for (const { code, name, schoolDistrict, countyFips, rates } of group.jurisdictions) {
+        jurisdictionsByCode.set(code, { code, name, schoolDistrict, countyFips, rates, group });
+      }
+    }
+    indexesByState.set(stateCode, jurisdictionsByCode);
+  }
+  return jurisdictionsByCode;
+}
+
+/** The jurisdictions of `stateCode` among `codes`. A code of another state, or an unknown code, is left out. */
+export function findJurisdictions(
+  tables: Tables,
+  stateCode: string,
+  codes: readonly string[],
+): LocalJurisdiction[] {
+  const jurisdictions: LocalJurisdiction[] = [];
+  for (const code of codes) {
+    const jurisdiction = indexJurisdictions(tables, stateCode).get(code);
+    if (jurisdiction) jurisdictions.push(jurisdiction);
+  }
+  return jurisdictions;
+}
+
+/** The jurisdictions of `stateCode` that can matter for a home or for a work address. */
+export function listJurisdictions(
+  tables: Tables,
+  stateCode: string,
+  side: LocationSide,
+): LocalJurisdiction[] {
+  return [...indexJurisdictions(tables, stateCode).values()].filter(({ group, rates }) =>
+    side === 'work'
+      ? group.liabilityBasis !== 'residence'
+      : group.liabilityBasis !== 'work_location' || rates.some((row) => row.resident !== row.nonresident),
+  );
+}
+
+/** `codes` with `added` in place of any jurisdiction that one address cannot share with it. */
+export function addJurisdictionCode(
+  tables: Tables,
+  codes: readonly string[],
+  added: LocalJurisdiction,
+): string[] {
+  const { stateCode, type } = added.group;
+  // A Pennsylvania address has one municipality, and Philadelphia is one although its type is `city`.
+  const compatibleJurisdictions = findJurisdictions(tables, stateCode, codes).filter(
+    ({ group }) => stateCode !== 'PA' && group.type !== type,
+  );
+  return [...compatibleJurisdictions.map(({ code }) => code), added.code];
+}
