@@ -1,5 +1,6 @@
+import type { CivilDate } from '../dates/civil-date';
 import { listPaydays } from '../dates/pay-dates';
-import { roundCents, sumCents, type Cents } from '../money/cents';
+import { roundCents, sumCents, ZERO_CENTS, type Cents } from '../money/cents';
 import type { DeductionCategory, PaycheckLine } from './lines';
 import { explainNetChange, type NetChange } from './net-changes';
 import type { Paycheck, PayInputs } from './paycheck';
@@ -72,4 +73,28 @@ export function calculatePayYear(inputs: PayInputs, year: number, extraHours?: D
 
 export function getMonthlyAverage(yearlyAmount: Cents): Cents {
   return roundCents(yearlyAmount / MONTHS_PER_YEAR);
+}
+
+/** Consecutive paychecks in which a line has the same amount. */
+export interface LineRun {
+  firstPayDate: CivilDate;
+  paycheckCount: number;
+  amount: Cents;
+  total: Cents;
+}
+
+/** The runs of the line `lineId` through the year, without those of 0. */
+export function listLineRuns({ paychecks }: PayYear, lineId: string): LineRun[] {
+  const runs: LineRun[] = [];
+  for (const { earnings, deductions, payday } of paychecks) {
+    const amount = [...earnings, ...deductions].find(({ id }) => id === lineId)?.amount ?? ZERO_CENTS;
+    const run = runs.at(-1);
+    if (run?.amount === amount) {
+      run.paycheckCount += 1;
+      run.total = (run.total + amount) as Cents;
+    } else {
+      runs.push({ firstPayDate: payday.payDate, paycheckCount: 1, amount, total: amount });
+    }
+  }
+  return runs.filter((run) => run.amount !== 0);
 }

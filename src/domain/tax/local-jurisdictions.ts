@@ -53,16 +53,22 @@ export function listJurisdictions(
   );
 }
 
-/** `codes` with `added` in place of any jurisdiction that one address cannot share with it. */
-export function addJurisdictionCode(
+/** The jurisdictions of which one address lies in at most one. */
+export interface JurisdictionLevel {
+  type: LocalTaxGroup['type'];
+  jurisdictions: LocalJurisdiction[];
+}
+
+export function listJurisdictionLevels(
   tables: Tables,
-  codes: readonly string[],
-  added: LocalJurisdiction,
-): string[] {
-  const { stateCode, type } = added.group;
-  // A Pennsylvania address has one municipality, and Philadelphia is one although its type is `city`.
-  const compatibleJurisdictions = findJurisdictions(tables, stateCode, codes).filter(
-    ({ group }) => stateCode !== 'PA' && group.type !== type,
-  );
-  return [...compatibleJurisdictions.map(({ code }) => code), added.code];
+  stateCode: string,
+  side: LocationSide,
+): JurisdictionLevel[] {
+  // Philadelphia is a `city`, but it excludes every other Pennsylvania municipality.
+  const getType = ({ group }: LocalJurisdiction) => (stateCode === 'PA' ? 'municipality' : group.type);
+  const jurisdictions = listJurisdictions(tables, stateCode, side);
+  return [...new Set(jurisdictions.map(getType))].map((type) => ({
+    type,
+    jurisdictions: jurisdictions.filter((jurisdiction) => getType(jurisdiction) === type),
+  }));
 }

@@ -1,0 +1,2 @@
+export * from './gap-messages';
+export * from './tax-location-editor';

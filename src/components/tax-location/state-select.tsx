@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SearchSheet, SelectButton, useIsLargeText } from '@/components/ui';
+import { createTextSearch } from '@/domain/input/match-text';
+import { getStateName } from '@/domain/tables/selectors';
+import { useTables } from '@/store/tables/active-tables';
+
+interface StateSelectProps {
+  label: string;
+  stateCode: string;
+  onChange: (stateCode: string) => void;
+}
+
+export function StateSelect({ label, stateCode, onChange }: StateSelectProps) {
+  const tables = useTables();
+  const isLargeText = useIsLargeText();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function searchStates(query: string) {
+    const matches = createTextSearch(tables.states, (state) => `${state.name} ${state.code}`)(query);
+    return matches.map((state) => ({ value: state.code, label: state.name, detail: state.code }));
+  }
+
+  return (
+    <>
+      <SelectButton
+        label={label}
+        valueText={getStateName(tables, stateCode)}
+        onPress={() => setIsOpen(true)}
+        style={!isLargeText && styles.half}
+      />
+      <SearchSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        placeholder="Search states and territories"
+        searchOptions={searchStates}
+        value={stateCode}
+        onChange={(code) => code !== stateCode && onChange(code)}
+        emptyMessage="Type the state’s name or its two-letter code."
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });
