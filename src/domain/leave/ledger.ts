@@ -90,3 +90,19 @@ export function getUseOrLose(context: LeaveContext, date: CivilDate): UseOrLose 
     hours: roundHours(Math.max(0, yearEndHours - ceilingHours)),
   };
 }
+
+/** The rows of leave year `year` that follow the starting balance. */
+export function listLeaveYearRows(context: LeaveContext, kind: LeaveKind, year: number): LedgerRow[] {
+  return listLedgerRows(context, kind, getLeaveYear(year).endDate).filter((row) => row.period.leaveYear === year);
+}
+
+/** For the leave year containing `date`: leave marked after `date`, the final balance, and the forfeiture at its start. */
+export function getLeaveOutlook(context: LeaveContext, kind: LeaveKind, date: CivilDate) {
+  const { year, endDate } = getLeaveYear(getPayPeriod(date).leaveYear);
+  const plannedHoursByPeriod = sumUsedHoursByPeriodIndex(context, kind, addDays(date, 1), endDate);
+  return {
+    plannedHours: roundHours([...plannedHoursByPeriod.values()].reduce((total, hours) => total + hours, 0)),
+    yearEndHours: getLeaveBalance(context, kind, endDate) ?? 0,
+    forfeitedHours: listLeaveYearRows(context, kind, year)[0]?.forfeitedHours ?? 0,
+  };
+}

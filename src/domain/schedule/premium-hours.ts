@@ -8,33 +8,33 @@ import {
   type DayIndex,
 } from '../dates/civil-date';
 import { DAYS_PER_PAY_PERIOD } from '../dates/pay-periods';
+import type { ExtraHours } from '../pay/extra-hours';
+import type { FederalRules } from '../tables/federal-rules-schema';
 import { listLeaveCharges, sumLeaveHours } from './leave-charges';
+import type { Pattern } from './pattern';
 import { getShiftEndMinute, MINUTES_PER_DAY, MINUTES_PER_HOUR, type Shift } from './wheel';
 import type { WorkCalendar } from './work-calendar';
 
-export interface PremiumHours {
-  nightHours: number;
-  sundayHours: number;
-  holidayHours: number;
-}
+export type PremiumHourRules = Pick<FederalRules['pay'], 'nightStartHour' | 'nightEndHour' | 'biweeklyHours'>;
 
 /** Longer shifts are firefighter tours, which have their own pay system (5 U.S.C. 5545b). */
 export const MAX_PREMIUM_SHIFT_HOURS = 12;
 
-/** Night work is 18:00 to 06:00 (5 U.S.C. 5545(a)). */
-const NIGHT_START_MINUTE = 18 * MINUTES_PER_HOUR;
-const NIGHT_END_MINUTE = 6 * MINUTES_PER_HOUR;
-
 /** Leave keeps night pay only while the period's leave is below this total (5 CFR 550.122(b)). */
 const NIGHT_PAY_LEAVE_LIMIT_HOURS = 8;
-const MIN_HOLIDAY_HOURS = 2;
 
-export function getNightHours(shift: Shift): number {
+export function hasFirefighterTours({ cycle }: Pattern): boolean {
+  return cycle.some((shift) => shift !== null && shift.hours > MAX_PREMIUM_SHIFT_HOURS);
+}
+
+export function getNightHours(shift: Shift, rules: PremiumHourRules): number {
+  const nightStartMinute = rules.nightStartHour * MINUTES_PER_HOUR;
+  const nightEndMinute = rules.nightEndHour * MINUTES_PER_HOUR;
   const endMinute = getShiftEndMinute(shift);
   let nightMinutes = 0;
   for (let midnight = 0; midnight <= 2 * MINUTES_PER_DAY; midnight += MINUTES_PER_DAY) {
-    const overlapStart = Math.max(shift.startMinute, midnight - MINUTES_PER_DAY + NIGHT_START_MINUTE);
-    nightMinutes += Math.max(0, Math.min(endMinute, midnight + NIGHT_END_MINUTE) - overlapStart);
+    const overlapStart = Math.max(shift.startMinute, midnight - MINUTES_PER_DAY + nightStartMinute);
+    nightMinutes += Math.max(0, Math.min(endMinute, midnight + nightEndMinute) - overlapStart);
   }
   return nightMinutes / MINUTES_PER_HOUR;
 }
@@ -50,9 +50,9 @@ export function roundHours(hours: number): number {
 
 /**
  * The premium hours of the shifts that start in the pay period beginning on `periodStartDate`.
- * A shift above 8 hours is treated as a compressed tour, so all of it counts.
+ * A shift above 8 hours is treated as a compressed tour, so all of it counts. Overtime is not derived from a pattern.
  */
-export function getPremiumHours(calendar: WorkCalendar, periodStartDate: CivilDate): PremiumHours {
+export function getPremiumHours(calendar: WorkCalendar, rules: PremiumHourRules, periodStartDate: CivilDate): ExtraHours {
   const startDayIndex = toDayIndex(periodStartDate);
   let nightHours = 0;
   let nightHoursOnLeave = 0;
@@ -66,20 +66,21 @@ export function getPremiumHours(calendar: WorkCalendar, periodStartDate: CivilDa
     const date = fromDayIndex(dayIndex);
     const isHoliday = calendar.getHoliday(date) !== null;
     const leaveHours = Math.min(shift.hours, sumLeaveHours(listLeaveCharges(calendar, date)));
-    const shiftNightHours = getNightHours(shift);
+    const shiftNightHours = getNightHours(shift, rules);
     periodLeaveHours += leaveHours;
     nightHours += shiftNightHours;
     nightHoursOnLeave += Math.min(leaveHours, shiftNightHours);
 
     if (isHoliday && !calendar.pattern.worksHolidays) continue;
-    if (isHoliday) holidayHours += Math.max(MIN_HOLIDAY_HOURS, shift.hours);
+    if (isHoliday) holidayHours += shift.hours;
     if (overlapsSunday(shift, dayIndex)) sundayHours += shift.hours - leaveHours;
   }
 
   if (periodLeaveHours >= NIGHT_PAY_LEAVE_LIMIT_HOURS) nightHours -= nightHoursOnLeave;
   return {
-    nightHours: roundHours(nightHours),
-    sundayHours: roundHours(sundayHours),
-    holidayHours: roundHours(holidayHours),
+    overtime: 0,
+ night: roundHours(Math.min(nightHours, rules.biweeklyHours)),
+    sunday: roundHours(sundayHours),
+    holiday: roundHours(holidayHours),
   };
 }

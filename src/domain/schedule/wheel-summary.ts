@@ -1,6 +1,7 @@
 import {
   addDays,
   DAYS_PER_WEEK,
+  fromDayIndex,
   getYear,
   SATURDAY,
   toDayIndex,
@@ -9,10 +10,13 @@ import {
 } from '../dates/civil-date';
 import { listHolidays } from '../dates/holidays';
 import { DAYS_PER_PAY_PERIOD, getPayPeriodStart } from '../dates/pay-periods';
+import { subtractCents, sumCents, type Cents } from '../money/cents';
+import type { PremiumRates } from '../pay/hourly-rates';
+import { calculatePremiumPay } from '../pay/premium-pay';
 import { getHoursPerPayPeriod, getPatternShift, type Pattern } from './pattern';
-import { getNightHours, getPremiumHours, MAX_PREMIUM_SHIFT_HOURS, type PremiumHours } from './premium-hours';
+import { getNightHours, getPremiumHours, hasFirefighterTours } from './premium-hours';
 import type { Wheel } from './wheel';
-import { createWheelCalendar } from './work-calendar';
+import { createWheelCalendar, type WorkCalendar } from './work-calendar';
 
 const SUMMARY_PERIOD_COUNT = 26;
 export const SUMMARY_DAY_COUNT = SUMMARY_PERIOD_COUNT * DAYS_PER_PAY_PERIOD;
@@ -27,8 +31,8 @@ export interface WheelSummary {
   nightShiftCount: number;
   /** Null when the cycle has no day off. */
   longestWorkdayRun: number | null;
-  /** One entry a pay period; null when a shift is too long for General Schedule premium pay. */
-  premiumHoursByPeriod: PremiumHours[] | null;
+  /** Night, Sunday and holiday pay after the cap; null when a shift is too long for General Schedule premium pay. */
+  premiumPay: Cents | null;
 }
 
 function getLongestWorkdayRun({ cycle }: Pattern): number | null {
@@ -43,19 +47,36 @@ function getLongestWorkdayRun({ cycle }: Pattern): number | null {
   return longestRun;
 }
 
+function sumPremiumPay(calendar: WorkCalendar, rates: PremiumRates, startDate: CivilDate): Cents {
+  const amounts = Array.from({ length: SUMMARY_PERIOD_COUNT }, (_, index) => {
+    const hours = getPremiumHours(calendar, rates.rules, addDays(startDate, index * DAYS_PER_PAY_PERIOD));
+    const { payablePay, payableAvailabilityPay } = calculatePremiumPay(rates, hours);
+    return subtractCents(payablePay, payableAvailabilityPay);
+  });
+  return sumCents(amounts);
+}
+
 export function isCommonDayOff(patterns: readonly Pattern[], dayIndex: DayIndex): boolean {
   return patterns.length > 1 && patterns.every((pattern) => !getPatternShift(pattern, dayIndex));
 }
 
+/** The days off that all of `patterns` share in the twelve months from `startDate`. */
+export function listCommonDaysOff(patterns: readonly Pattern[], startDate: CivilDate): CivilDate[] {
+  const startDayIndex = toDayIndex(startDate);
+  return Array.from({ length: SUMMARY_DAY_COUNT }, (_, offset) => startDayIndex + offset)
+    .filter((dayIndex) => isCommonDayOff(patterns, dayIndex))
+    .map(fromDayIndex);
+}
+
 /** Summarizes the 26 pay periods that start with the one containing `date`. */
-export function summarizeWheel(wheel: Wheel, date: CivilDate): WheelSummary {
+export function summarizeWheel(wheel: Wheel, rates: PremiumRates, date: CivilDate): WheelSummary {
   const calendar = createWheelCalendar(wheel);
   const { pattern } = calendar;
   const startDate = getPayPeriodStart(date);
   const endDate = addDays(startDate, SUMMARY_DAY_COUNT - 1);
   const startDayIndex = toDayIndex(startDate);
   const isDayOff = (dayIndex: DayIndex) => !getPatternShift(pattern, dayIndex);
-  const nightShifts = pattern.shifts.filter((shift) => 2 * getNightHours(shift) >= shift.hours);
+  const nightShifts = pattern.shifts.filter((shift) => 2 * getNightHours(shift, rates.rules) >= shift.hours);
 
   let weekendOffCount = 0;
   let nightShiftCount = 0;
@@ -69,7 +90,6 @@ export function summarizeWheel(wheel: Wheel, date: CivilDate): WheelSummary {
   const holidaysOff = [...listHolidays(getYear(startDate)), ...listHolidays(getYear(startDate) + 1)].filter(
     (holiday) => holiday.date >= startDate && holiday.date <= endDate && isDayOff(toDayIndex(holiday.date)),
   );
-  const hasLongShift = pattern.cycle.some((shift) => shift && shift.hours > MAX_PREMIUM_SHIFT_HOURS);
 
   return {
     hoursPerPayPeriod: getHoursPerPayPeriod(pattern),
@@ -77,10 +97,6 @@ export function summarizeWheel(wheel: Wheel, date: CivilDate): WheelSummary {
     holidayOffCount: holidaysOff.length,
     nightShiftCount,
     longestWorkdayRun: getLongestWorkdayRun(pattern),
-    premiumHoursByPeriod: hasLongShift
-      ? null
-      : Array.from({ length: SUMMARY_PERIOD_COUNT }, (_, index) =>
-          getPremiumHours(calendar, addDays(startDate, index * DAYS_PER_PAY_PERIOD)),
-        ),
+    premiumPay: hasFirefighterTours(pattern) ? null : sumPremiumPay(calendar, rates, startDate),
   };
 }
