@@ -3,7 +3,7 @@ import type { FederalRules } from '../tables/federal-rules-schema';
 import { FULL_RETIREMENT_AGE } from './eligibility';
 
 /** The service that earns the 1.1% multiplier, and the service that the special category multiplier covers. */
-const MULTIPLIER_SERVICE_YEARS = 20;
+export const MULTIPLIER_SERVICE_YEARS = 20;
 
 export interface AnnuityTier {
   serviceYears: number;

@@ -1,13 +1,7 @@
 import { z } from 'zod';
 
-import {
-  countFullMonthsBetween,
-  countFullYearsBetween,
-  createCivilDate,
-  getMonth,
-  getYear,
-  type CivilDate,
-} from '../dates/civil-date';
+import { countFullMonthsBetween, countFullYearsBetween, type CivilDate } from '../dates/civil-date';
+import { getLaterDate, getStartOfNextMonth } from '../dates/date-bounds';
 import { roundCents, subtractCents, type Cents } from '../money/cents';
 import type { FederalRules } from '../tables/federal-rules-schema';
 import { calculateBasicAnnuity, calculateSupplement, type AnnuityTier } from './annuity-formula';
@@ -73,14 +67,6 @@ export interface Annuity {
   monthlyAmount: Cents;
   survivorMonthlyAmount: Cents;
   supplement?: Supplement;
-}
-
-function getStartOfNextMonth(date: CivilDate): CivilDate {
-  return createCivilDate(getYear(date), getMonth(date) + 1, 1);
-}
-
-function getLaterDate(left: CivilDate, right: CivilDate): CivilDate {
-  return left > right ? left : right;
 }
 
 /** OPM pays whole dollars, rounded down. */

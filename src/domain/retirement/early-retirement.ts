@@ -1,7 +1,13 @@
+import { getSalaryOn } from '../career/career-pay';
+import { calculateEarnings } from '../career/salary-path';
 import { countFullMonthsBetween, type CivilDate } from '../dates/civil-date';
-import { roundCents, type Cents } from '../money/cents';
+import { dollarsToCents, roundCents, type Cents } from '../money/cents';
 import type { Annuity } from './annuity';
-import { MONTHS_PER_YEAR } from './service';
+import { getEligibility, type Eligibility } from './eligibility';
+import { estimateLumpSumTax, type LumpSumTax } from './lump-sum-tax';
+import { estimateAnnuity, resolveSeparationDate, type RetirementOutlook } from './outlook';
+import { calculateSeparationIncentive, type SeparationIncentive } from './separation-incentive';
+import { getServiceLength, MONTHS_PER_YEAR } from './service';
 
 export const FINAL_PROJECTED_AGE = 95;
 
@@ -58,4 +64,54 @@ export function compareEarlyRetirement(
   }
   const lastIndexAhead = totalsByAge.findLastIndex((totals) => totals.leavingEarly >= totals.waiting);
   return { totalsByAge, breakEvenAge: totalsByAge[lastIndexAhead + 1]?.age };
+}
+
+export interface EarlyRetirement {
+  /** Undefined when full eligibility comes first, so that an early offer adds nothing. */
+  earlyEligibility: Eligibility | undefined;
+  separationDate: CivilDate;
+  annuity: Annuity | undefined;
+  offer: Cents;
+  incentive: SeparationIncentive;
+  incentiveTax: LumpSumTax;
+  /** Present when the separation date is vested and before full eligibility. */
+  alternative?: EarlyRetirementComparison & { annuity: Annuity; forgoneSalary: Cents };
+}
+
+/** Leaving with an early retirement offer (VERA) and an incentive (VSIP), by default as soon as VERA allows. */
+export function estimateEarlyRetirement(outlook: RetirementOutlook): EarlyRetirement {
+  const { facts, settings, career, salaryPath, fullEligibility } = outlook;
+  const { today, rules } = career;
+  const eligibility = getEligibility('early', facts, rules);
+  const earlyEligibility = eligibility.date < fullEligibility.date ? eligibility : undefined;
+  const separationDate = resolveSeparationDate(
+    settings.earlySeparationDate,
+    earlyEligibility?.date ?? facts.serviceDate,
+    facts,
+    today,
+  );
+
+  const service = getServiceLength(facts.serviceDate, separationDate);
+  const offer = settings.incentiveOffer ?? dollarsToCents(rules.retirement.vsipMaximum);
+  const incentive = calculateSeparationIncentive(
+    {
+      annualRate: getSalaryOn(career, separationDate),
+      ageMonths: countFullMonthsBetween(facts.birthDate, separationDate),
+      serviceMonths: service.years * MONTHS_PER_YEAR + service.months,
+      agencyAmount: offer,
+    },
+    rules,
+  );
+  const incentiveTax = estimateLumpSumTax(outlook.inputs, salaryPath, separationDate, incentive.amount);
+
+  const annuity = estimateAnnuity(outlook, separationDate, true);
+  const laterAnnuity =
+    separationDate < fullEligibility.date ? estimateAnnuity(outlook, fullEligibility.date) : undefined;
+  const alternative = annuity &&
+    laterAnnuity && {
+      ...compareEarlyRetirement(facts.birthDate, annuity, incentive.amount, laterAnnuity),
+      annuity: laterAnnuity,
+      forgoneSalary: calculateEarnings(salaryPath, separationDate, fullEligibility.date),
+    };
+  return { earlyEligibility, separationDate, annuity, offer, incentive, incentiveTax, alternative };
 }

@@ -1,4 +1,5 @@
 import { addMonths, addYears, getYear, type CivilDate } from '../dates/civil-date';
+import { getLaterDate } from '../dates/date-bounds';
 import type { FederalRules } from '../tables/federal-rules-schema';
 import { selectRow } from '../tables/selectors';
 import { getServiceCompletionDate, MONTHS_PER_YEAR } from './service';
@@ -72,7 +73,7 @@ export function getEligibility(
     .map((requirement) => {
       const ageDate = getDateAtAge(facts.birthDate, requirement.age, rules);
       const serviceDate = getServiceCompletionDate(facts.serviceDate, requirement.serviceYears);
-      return { ...requirement, date: ageDate > serviceDate ? ageDate : serviceDate };
+      return { ...requirement, date: getLaterDate(ageDate, serviceDate) };
     })
     .reduce((earliest, candidate) => (candidate.date < earliest.date ? candidate : earliest));
 }

@@ -1,7 +1,12 @@
-import { getNextRaiseDate } from '../career/salary-path';
+import { projectSalaryPath } from '../career/career-pay';
+import type { Career } from '../career/projection';
+import { getNextRaiseDate, getRateOn } from '../career/salary-path';
 import { toDayIndex, type CivilDate } from '../dates/civil-date';
-import { roundCents, sumCents, type Cents } from '../money/cents';
+import { roundCents, roundToWholeDollars, sumCents, type Cents } from '../money/cents';
+import { calculateHourlyRate } from '../pay/hourly-rates';
+import type { PayInputs } from '../paycheck/paycheck';
 import { getPatternShift, type Pattern } from '../schedule/pattern';
+import { estimateLumpSumTax, type LumpSumTax } from './lump-sum-tax';
 
 interface LumpSumInput {
   annualLeaveHours: number;
@@ -48,5 +53,29 @@ export function calculateLumpSum(input: LumpSumInput): LumpSum {
     beforeRaise,
     afterRaise,
     grossAmount: sumCents([beforeRaise.amount, afterRaise.amount]),
+  };
+}
+
+export interface LeaveCashOut extends LumpSum {
+  tax: LumpSumTax;
+}
+
+/** The lump sum at the projected pay on the separation date, with the career's yearly raise as the January raise. */
+export function estimateLeaveCashOut(
+  inputs: PayInputs,
+  career: Career,
+  leave: Pick<LumpSumInput, 'annualLeaveHours' | 'separationDate' | 'pattern'>,
+): LeaveCashOut {
+  const salaryPath = projectSalaryPath(career, leave.separationDate);
+  const annualRate = getRateOn(salaryPath, leave.separationDate);
+  const raisedRate = roundToWholeDollars(annualRate * (1 + career.yearlyRaisePercent / 100));
+  const lumpSum = calculateLumpSum({
+    ...leave,
+    hourlyRate: calculateHourlyRate(career.rules.pay, annualRate),
+    raisedHourlyRate: calculateHourlyRate(career.rules.pay, raisedRate),
+  });
+  return {
+    ...lumpSum,
+    tax: estimateLumpSumTax(inputs, salaryPath, leave.separationDate, lumpSum.grossAmount),
   };
 }

@@ -1,0 +1,105 @@
+import { estimateSalaryHistory, projectSalaryPath } from '../career/career-pay';
+import type { Career } from '../career/projection';
+import type { SalaryPath } from '../career/salary-path';
+import { addYears, type CivilDate } from '../dates/civil-date';
+import { getLaterDate } from '../dates/date-bounds';
+import { getNextPayday } from '../dates/pay-dates';
+import { roundCents, type Cents } from '../money/cents';
+import type { PayInputs } from '../paycheck/paycheck';
+import { calculatePaycheckInYear } from '../paycheck/paycheck-sequence';
+import { calculateAnnuity, type Annuity, type SurvivorElection } from './annuity';
+import { checkBirthDate, checkSeparationDate, checkServiceDate, MAXIMUM_WORKING_AGE } from './date-checks';
+import { getFullEligibility, type Eligibility, type RetirementFacts } from './eligibility';
+import { calculateHigh3 } from './high-3';
+import type { RetirementSettings } from './retirement-settings';
+
+/** What the retirement tools share, with every default resolved. */
+export interface RetirementOutlook {
+  inputs: PayInputs;
+  career: Career;
+  settings: RetirementSettings;
+  facts: RetirementFacts;
+  /** Recent and projected pay, with availability pay. */
+  salaryPath: SalaryPath;
+  fullEligibility: Eligibility;
+  retirementDate: CivilDate;
+  sickLeaveHours: number;
+  survivorElection: SurvivorElection;
+  /** What the paychecks before the next one contributed in its year. */
+  yearToDateTsp: Cents;
+}
+
+/** `date` if it is still a possible separation date, otherwise `defaultDate` or today, whichever is later. */
+export function resolveSeparationDate(
+  date: CivilDate | undefined,
+  defaultDate: CivilDate,
+  facts: Partial<RetirementFacts>,
+  today: CivilDate,
+): CivilDate {
+  return date && !checkSeparationDate(date, facts, today) ? date : getLaterDate(defaultDate, today);
+}
+
+/** Undefined until the profile has a possible birth date and service date. */
+export function createRetirementOutlook(
+  inputs: PayInputs,
+  career: Career,
+  settings: RetirementSettings,
+  trackedSickLeaveHours: number,
+): RetirementOutlook | undefined {
+  const { today, rules } = career;
+  const { birthDate, serviceComputationDate, isSpecialCategory } = inputs.profile;
+  const serviceDate = settings.retirementServiceDate ?? serviceComputationDate;
+  if (
+    !birthDate ||
+    !serviceDate ||
+    checkBirthDate(birthDate, today) ||
+    checkServiceDate(serviceDate, birthDate)
+  ) {
+    return undefined;
+  }
+
+  const facts = { birthDate, serviceDate, isSpecialCategory };
+  const fullEligibility = getFullEligibility(facts, rules);
+  const nextPaycheck = calculatePaycheckInYear(inputs, getNextPayday(today, inputs.profile.payrollProvider));
+  const isMarried = inputs.deductions.w4.filingStatus === 'married_joint';
+  return {
+    inputs,
+    career,
+    settings,
+    facts,
+    salaryPath: [
+      ...estimateSalaryHistory(career, inputs.tables.raiseHistory),
+      ...projectSalaryPath(career, addYears(birthDate, MAXIMUM_WORKING_AGE)),
+    ],
+    fullEligibility,
+    retirementDate: resolveSeparationDate(settings.retirementDate, fullEligibility.date, facts, today),
+    sickLeaveHours: settings.sickLeaveHours ?? Math.max(0, trackedSickLeaveHours),
+    survivorElection: settings.survivorElection ?? (isMarried ? 'full' : 'none'),
+    yearToDateTsp: nextPaycheck.tsp.yearToDateContributions,
+  };
+}
+
+/** A typed high-3 belongs to the retirement date; for another date it changes in proportion to the projection. */
+export function estimateAnnuity(
+  outlook: RetirementOutlook,
+  separationDate: CivilDate,
+  hasEarlyOffer = false,
+): Annuity | undefined {
+  const { facts, settings, salaryPath, sickLeaveHours, survivorElection } = outlook;
+  const typedFactor = settings.high3
+    ? settings.high3 / calculateHigh3(salaryPath, outlook.retirementDate)
+    : 1;
+  return calculateAnnuity(
+    {
+      facts,
+      separationDate,
+      high3: roundCents(calculateHigh3(salaryPath, separationDate) * typedFactor),
+      sickLeaveHours,
+      survivorElection,
+      postponesStart: settings.postponesStart,
+      hasEarlyOffer,
+      monthlyBenefitAt62: settings.monthlyBenefitAt62,
+    },
+    outlook.career.rules,
+  );
+}
