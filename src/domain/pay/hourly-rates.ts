@@ -2,7 +2,7 @@ import { dollarsToCents, roundCents, type Cents } from '../money/cents';
 import type { FederalRules } from '../tables/federal-rules-schema';
 import { MAXIMUM_GRADE, MAXIMUM_STEP, type PayTable } from '../tables/pay-table-schema';
 import type { Position } from './position';
-import { calculateSalary, calculateTableRate, resolvePayScale } from './salary';
+import { calculateSalary, calculateTableRate, type Salary } from './salary';
 
 export type PayRules = FederalRules['pay'];
 
@@ -79,9 +79,13 @@ export interface PremiumRates {
   biweeklyCap: Cents;
 }
 
-export function resolvePremiumRates(payTable: PayTable, rules: PayRules, position: Position): PremiumRates {
-  const scale = resolvePayScale(payTable, position);
-  const { annualRate } = calculateSalary(payTable, position);
+/** A caller that already has the position's `salary` passes it. */
+export function resolvePremiumRates(
+  payTable: PayTable,
+  rules: PayRules,
+  position: Position,
+  { annualRate, scale }: Salary = calculateSalary(payTable, position),
+): PremiumRates {
   const hourlyRate = calculateHourlyRate(rules, annualRate);
   const threshold = calculateTableRate(scale, rules.overtimeThresholdGrade, rules.overtimeThresholdStep);
   const capAnnualRate = Math.max(

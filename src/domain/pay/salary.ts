@@ -40,6 +40,7 @@ export interface Salary {
   annualRate: Cents;
   source: 'locality' | 'special_rate' | 'override';
   tableRate: TableRate;
+  scale: PayScale;
   payTableYear: number;
   locality: Locality;
   /** The position's locality is not in the table, so Rest of US was used. */
@@ -49,10 +50,9 @@ export interface Salary {
 }
 
 export function resolvePayScale(payTable: PayTable, position: Position): PayScale {
-  const specialRateTables: SpecialRateTable[] = [];
-  for (const match of matchSpecialRates(payTable, position)) {
-    if (match.isApplied) specialRateTables.push(match.table);
-  }
+  const specialRateTables = matchSpecialRates(payTable, position)
+    .filter((match) => match.isApplied)
+    .map((match) => match.table);
   return {
     payTable,
     locality: getLocality(payTable, position.localityCode),
@@ -130,6 +130,7 @@ export function calculateSalary(payTable: PayTable, position: Position): Salary 
     annualRate: salaryOverride ?? tableRate.payableRate,
     source: salaryOverride === undefined ? tableSource : 'override',
     tableRate,
+    scale,
     payTableYear: payTable.year,
     locality: scale.locality,
     isLocalityFallback: scale.locality.code !== position.localityCode,

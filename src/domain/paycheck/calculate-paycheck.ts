@@ -73,7 +73,7 @@ export function calculatePaycheck(
   const payTable = getPayTable(tables, payday.period.startDate);
   const position = getPositionInEffect(context, payTable);
   const salary = calculateSalary(payTable, position);
-  const earnings = calculateEarnings(context, payTable, position, salary.annualRate, extraHours);
+  const earnings = calculateEarnings(context, position, salary, extraHours);
   const { gross, retirementBasicPay } = earnings;
 
   const pretaxLines = createPretaxBenefitLines(context);

@@ -4,7 +4,7 @@ import { hasExtraHours, type ExtraHours } from '../pay/extra-hours';
 import { calculateHourlyRate, resolvePremiumRates } from '../pay/hourly-rates';
 import type { Position } from '../pay/position';
 import { calculatePremiumPay, type AnnualCapContext } from '../pay/premium-pay';
-import type { PayTable } from '../tables/pay-table-schema';
+import type { Salary } from '../pay/salary';
 import type { EarningsLine, PremiumLine } from './lines';
 import type { PaycheckContext } from './paycheck';
 
@@ -30,12 +30,12 @@ function getAnnualCapContext({ profile, payday, year, yearToDate }: PaycheckCont
 
 export function calculateEarnings(
   context: PaycheckContext,
-  payTable: PayTable,
   position: Position,
-  annualRate: Cents,
+  salary: Salary,
   extraHours: ExtraHours,
 ): Earnings {
   const rules = context.rules.pay;
+  const { annualRate } = salary;
   const hourlyRate = calculateHourlyRate(rules, annualRate);
   const basicPay = roundCents(hourlyRate * rules.biweeklyHours);
   const lines: EarningsLine[] = [
@@ -61,7 +61,7 @@ export function calculateEarnings(
     };
   }
 
-  const rates = resolvePremiumRates(payTable, rules, position);
+  const rates = resolvePremiumRates(salary.scale.payTable, rules, position, salary);
   const annualContext = position.premiumCapBasis === 'annual' ? getAnnualCapContext(context) : undefined;
   const premiumPay = calculatePremiumPay(rates, extraHours, annualContext);
   const addLine = (kind: PremiumLine['kind'], amount: Cents, hours: number) => {

@@ -96,8 +96,9 @@ function listPayReasons(paycheck: Paycheck, previous: Paycheck): NetChangeReason
 /** Undefined when net pay is unchanged, or differs only by rounding. */
 export function explainNetChange(paycheck: Paycheck, previous: Paycheck): NetChange | undefined {
   if (paycheck.net === previous.net) return undefined;
+  const previousLinesById = new Map(previous.deductions.map((line) => [line.id, line]));
   const lineReasons = paycheck.deductions.map((line) => {
-    const previousLine = previous.deductions.find(({ id }) => id === line.id);
+    const previousLine = previousLinesById.get(line.id);
     return previousLine && findLineReason(line, previousLine);
   });
   const reasons = [

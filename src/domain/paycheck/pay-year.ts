@@ -98,3 +98,10 @@ export function listLineRuns({ paychecks }: PayYear, lineId: string): LineRun[] 
   }
   return runs.filter((run) => run.amount !== 0);
 }
+
+/** The paycheck of the first pay date on or after `date`, or the year's last. */
+export function getPaycheckOnOrAfter({ year, paychecks }: PayYear, date: CivilDate): Paycheck {
+  const paycheck = paychecks.find(({ payday }) => payday.payDate >= date) ?? paychecks.at(-1);
+  if (!paycheck) throw new Error(`The pay year ${year} has no paychecks.`);
+  return paycheck;
+}

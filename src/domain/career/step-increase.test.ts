@@ -1,0 +1,26 @@
+import { getFederalRules } from '@/domain/tables/selectors';
+import { bundledTables } from '@/store/tables/bundled-tables';
+
+import { getNextStepIncrease } from './step-increase';
+
+const rules = getFederalRules(bundledTables, 2026);
+
+test('a wait that starts with a pay period ends with one', () => {
+  expect(getNextStepIncrease(rules, 2, '2026-01-11')).toEqual({
+    nextStep: 3,
+    waitingWeeks: 52,
+    eligibleDate: '2027-01-10',
+    effectiveDate: '2027-01-10',
+  });
+});
+
+test('a wait that ends inside a pay period takes effect with the next one', () => {
+  expect(getNextStepIncrease(rules, 2, '2026-01-14')).toMatchObject({
+    eligibleDate: '2027-01-13',
+    effectiveDate: '2027-01-24',
+  });
+});
+
+test('step 10 has no increase', () => {
+  expect(getNextStepIncrease(rules, 10, '2026-01-11')).toBeUndefined();
+});
