@@ -22,14 +22,14 @@ function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
+    testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.tsx'],
     moduleNameMapper,
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(unpdf|'),
+      pattern.replace('(?!(', '(?!(unpdf|@gorhom|'),
     ),
   };
 }

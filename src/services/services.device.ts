@@ -6,16 +6,28 @@ import { createDeviceCalendarService } from './calendar.device';
 import { deviceClock } from './clock.device';
 import { DeviceDatePicker } from './date-picker.device';
 import { deviceDocumentService } from './documents.device';
+import { createDeviceNetworkService } from './network.device';
+import { createDeviceNotificationService } from './notifications.device';
 import type { Services } from './services';
+import { createDeviceSharingService } from './sharing.device';
+import { createSecureTableSource } from './table-source.http';
+import { createDeviceWidgetService } from './widget/widget.device';
 
-export function createDeviceServices(): Services {
+/** A service in `replacements` is used instead of the device's, whose native module is then never loaded. */
+export function createDeviceServices(replacements: Partial<Services> = {}): Services {
   return {
     billing: unavailableBillingService,
-    calendar: createDeviceCalendarService(),
+    calendar: replacements.calendar ?? createDeviceCalendarService(),
     clock: deviceClock,
     documents: deviceDocumentService,
+    network: createDeviceNetworkService(),
+    notifications: replacements.notifications ?? createDeviceNotificationService(),
+    sharing: replacements.sharing ?? createDeviceSharingService(),
     storage: AsyncStorage,
+    tableSource: createSecureTableSource(process.env.EXPO_PUBLIC_TABLES_URL),
+    widget: replacements.widget ?? createDeviceWidgetService(),
     openSystemSettings: () => Linking.openSettings(),
     DatePicker: DeviceDatePicker,
+    ...replacements,
   };
 }

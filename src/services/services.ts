@@ -5,7 +5,12 @@ import type { CalendarService } from './calendar';
 import type { Clock } from './clock';
 import type { DatePickerProps } from './date-picker';
 import type { DocumentService } from './documents';
+import type { NetworkService } from './network';
+import type { NotificationService } from './notifications';
+import type { SharingService } from './sharing';
 import type { KeyValueStorage } from './storage';
+import type { TableSource } from './table-source';
+import type { WidgetService } from './widget/widget';
 
 /** Everything that the app needs from outside. An entry point passes it to `registerApp`. */
 export interface Services {
@@ -13,7 +18,13 @@ export interface Services {
   calendar: CalendarService;
   clock: Clock;
   documents: DocumentService;
+  network: NetworkService;
+  notifications: NotificationService;
+  sharing: SharingService;
   storage: KeyValueStorage;
+  /** Undefined when the build has no table address. */
+  tableSource?: TableSource;
+  widget: WidgetService;
   /** Opens the app's page in the phone's settings. */
   openSystemSettings(): Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -15,7 +15,8 @@ export function parseTime(text: string): number | null {
   const [, hourText, minuteText = '0', meridiem] = match;
   const hour = Number(hourText);
   const minute = Number(minuteText);
-  if (meridiem) return hour >= 1 && hour <= 12 ? ((hour % 12) + (meridiem === 'p' ? 12 : 0)) * 60 + minute : null;
+  if (meridiem)
+    return hour >= 1 && hour <= 12 ? ((hour % 12) + (meridiem === 'p' ? 12 : 0)) * 60 + minute : null;
   if (hour === 24 && minute === 0) return 0;
   return hour < 24 ? hour * 60 + minute : null;
 }

@@ -93,7 +93,9 @@ export function getUseOrLose(context: LeaveContext, date: CivilDate): UseOrLose 
 
 /** The rows of leave year `year` that follow the starting balance. */
 export function listLeaveYearRows(context: LeaveContext, kind: LeaveKind, year: number): LedgerRow[] {
-  return listLedgerRows(context, kind, getLeaveYear(year).endDate).filter((row) => row.period.leaveYear === year);
+  return listLedgerRows(context, kind, getLeaveYear(year).endDate).filter(
+    (row) => row.period.leaveYear === year,
+  );
 }
 
 /** For the leave year containing `date`: leave marked after `date`, the final balance, and the forfeiture at its start. */

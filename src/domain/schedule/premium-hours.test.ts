@@ -23,7 +23,8 @@ describe('getPremiumHours', () => {
 
   it('gives 5/8 no premium hours', () => {
     expect(getPremiumHours(createTestCalendar(), rules, PERIOD_WITH_MONDAY_HOLIDAY)).toEqual({
-      overtime: 0, night: 0,
+      overtime: 0,
+      night: 0,
       sunday: 0,
       holiday: 0,
     });
@@ -38,15 +39,21 @@ describe('getPremiumHours', () => {
 
   it('counts both whole shifts that overlap one Sunday', () => {
     expect(
-      getPremiumHours(createTestCalendar({ wheel: createTestWheel('N-----N') }), rules, PERIOD_WITHOUT_HOLIDAY)
-        .sunday,
+      getPremiumHours(
+        createTestCalendar({ wheel: createTestWheel('N-----N') }),
+        rules,
+        PERIOD_WITHOUT_HOLIDAY,
+      ).sunday,
     ).toBe(32);
   });
 
   it('counts a worked in-lieu-of holiday', () => {
     expect(
-      getPremiumHours(createTestCalendar({ wheel: createTestWheel('--DDDDD') }), rules, PERIOD_WITH_MONDAY_HOLIDAY)
-        .holiday,
+      getPremiumHours(
+        createTestCalendar({ wheel: createTestWheel('--DDDDD') }),
+        rules,
+        PERIOD_WITH_MONDAY_HOLIDAY,
+      ).holiday,
     ).toBe(8);
   });
 
@@ -94,7 +101,9 @@ describe('summarizeWheel', () => {
     // $35.78 an hour: 52 Sunday nights of 7 night hours at $3.58 and 8 Sunday hours at $8.95.
     const wheel = createTestWheel('N------', { worksHolidays: false });
     const excusedSundayCount = 11; // Each holiday moves to a Sunday, the only workday.
-    expect(summarizeWheel(wheel, rates, '2027-01-10').premiumPay).toBe(52 * 7 * 358 + (52 - excusedSundayCount) * 8 * 895);
+    expect(summarizeWheel(wheel, rates, '2027-01-10').premiumPay).toBe(
+      52 * 7 * 358 + (52 - excusedSundayCount) * 8 * 895,
+    );
   });
 
   it('joins the workdays at the end of the cycle to those at its start', () => {

@@ -52,7 +52,11 @@ export function roundHours(hours: number): number {
  * The premium hours of the shifts that start in the pay period beginning on `periodStartDate`.
  * A shift above 8 hours is treated as a compressed tour, so all of it counts. Overtime is not derived from a pattern.
  */
-export function getPremiumHours(calendar: WorkCalendar, rules: PremiumHourRules, periodStartDate: CivilDate): ExtraHours {
+export function getPremiumHours(
+  calendar: WorkCalendar,
+  rules: PremiumHourRules,
+  periodStartDate: CivilDate,
+): ExtraHours {
   const startDayIndex = toDayIndex(periodStartDate);
   let nightHours = 0;
   let nightHoursOnLeave = 0;
@@ -79,7 +83,7 @@ export function getPremiumHours(calendar: WorkCalendar, rules: PremiumHourRules,
   if (periodLeaveHours >= NIGHT_PAY_LEAVE_LIMIT_HOURS) nightHours -= nightHoursOnLeave;
   return {
     overtime: 0,
- night: roundHours(Math.min(nightHours, rules.biweeklyHours)),
+    night: roundHours(Math.min(nightHours, rules.biweeklyHours)),
     sunday: roundHours(sundayHours),
     holiday: roundHours(holidayHours),
   };

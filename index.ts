@@ -1,0 +1,4 @@
+import { registerApp } from '@/register-app';
+import { createDeviceServices } from '@/services/services.device';
+
+registerApp(createDeviceServices());

@@ -1,0 +1,25 @@
+import type { Locator, Page } from 'playwright-core';
+
+/** The control whose accessibility label equals the string, or matches the pattern. */
+export function findControl(page: Page, name: string | RegExp): Locator {
+  const options = { name, exact: true };
+  return page
+    .getByRole('button', options)
+    .or(page.getByRole('radio', options))
+    .or(page.getByRole('switch', options))
+    .or(page.getByRole('tab', options));
+}
+
+/** Presses the controls with these labels, in order. */
+export async function press(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await findControl(page, name).click();
+}
+
+export async function enterText(page: Page, name: string | RegExp, text: string): Promise<void> {
+  await page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Waits until `text` is part of a visible element. */
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+}

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+
+import { formatPercent } from '@/components/format';
+import { Button, Footnote, Icon, ListGroup, ListRow, Notice, SearchField } from '@/components/ui';
+import { getLocality } from '@/domain/pay/locality';
+import type { Position } from '@/domain/pay/position';
+import type { Workplace } from '@/domain/profile/edit-job';
+import { REST_OF_US_CODE, type PayTable } from '@/domain/tables/pay-table-schema';
+import { playSelectionHaptic } from '@/services/haptics';
+
+import { listAreaOptions, searchWorkplaces, type WorkplaceOption } from './search-workplaces';
+
+interface LocalitySearchProps {
+  payTable: PayTable;
+  query: string;
+  onChangeQuery: (query: string) => void;
+  /** The position whose workplace is marked as selected. */
+  selectedPosition: Pick<Position, 'localityCode' | 'dutyStation'> | undefined;
+  onSelect: (workplace: Workplace) => void;
+  error?: string;
+}
+
+export function LocalitySearch({
+  payTable,
+  query,
+  onChangeQuery,
+  selectedPosition,
+  onSelect,
+  error,
+}: LocalitySearchProps) {
+  const [isBrowsing, setIsBrowsing] = useState(false);
+  const options = isBrowsing ? listAreaOptions(payTable) : searchWorkplaces(payTable, query);
+  const isQueryBlank = query.trim() === '';
+
+  function isSelected({ locality, town }: WorkplaceOption): boolean {
+    const station = selectedPosition?.dutyStation;
+    return (
+      locality.code === selectedPosition?.localityCode &&
+      town?.name === station?.name &&
+      town?.countyFips === station?.countyFips
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        accessibilityLabel="Town, base, county or ZIP code"
+        placeholder="Town, base, county or ZIP code"
+        value={query}
+        onChangeText={(text) => {
+          setIsBrowsing(false);
+          onChangeQuery(text);
+        }}
+      />
+      {error && <Notice tone="danger" message={error} />}
+      {options.length > 0 && (
+        <ListGroup>
+          {options.map((option) => (
+            <ListRow
+              key={option.key}
+              title={option.title}
+              subtitle={option.subtitle}
+              value={formatPercent(option.locality.percent)}
+              valueColor="accent"
+              hasChevron={false}
+              leading={
+                isSelected(option) ? (
+                  <Icon name="checkmark-circle" size={22} />
+                ) : (
+                  <Icon name={option.town ? 'location-outline' : 'map-outline'} size={22} color="textMuted" />
+                )
+              }
+              onPress={() => {
+                playSelectionHaptic();
+                onSelect({ locality: option.locality, town: option.town });
+              }}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {options.length === 0 &&
+        (isQueryBlank ? (
+          <Footnote icon="bulb-outline">Try “Fort Meade”, “St. Louis, MO” or “20001”.</Footnote>
+        ) : (
+          <Notice
+            icon="map"
+            title="Rest of US will be used"
+            message="No place matches that. Check the spelling, or try the county or ZIP code."
+            action={{
+              label: 'Use Rest of US',
+              onPress: () => onSelect({ locality: getLocality(payTable, REST_OF_US_CODE) }),
+            }}
+          />
+        ))}
+      {!isBrowsing && (
+        <Button
+          variant="link"
+          label={`Browse all ${payTable.localities.length} areas`}
+          onPress={() => setIsBrowsing(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { OnboardingScreen } from '@/features/onboarding/screens/onboarding-screen';
+import { PremiumGate } from '@/features/subscription/components/premium-gate';
+import { useHasProfile } from '@/store/profile';
+
+import { stackRoutes } from './routes';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator();
+
+export function RootNavigator() {
+  const hasProfile = useHasProfile();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      {hasProfile ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(stackRoutes).map(([name, { getScreen, isPremium }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={getScreen}
+              layout={
+                isPremium ? ({ children }) => <PremiumGate isTab={false}>{children}</PremiumGate> : undefined
+              }
+            />
+          ))}
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,3 +1,0 @@
-import type { StoredRecord } from '../persistence/stored-record';
-
-export const tableRecords: readonly StoredRecord<unknown>[] = [];
