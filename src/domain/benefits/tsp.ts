@@ -74,6 +74,7 @@ export interface TspContributions extends TspAmounts {
   yearToDateContributions: Cents;
   /** The part of the traditional election that must be Roth catch-up. */
   rothCatchUp: Cents;
+  isRothCatchUpRequired: boolean;
   isLimited: boolean;
 }
 
@@ -102,6 +103,7 @@ export function calculateTspContributions(
     annualLimit,
     yearToDateContributions,
     rothCatchUp,
+    isRothCatchUpRequired,
     isLimited: elected.traditional + elected.roth > remainingLimit,
   };
 }

@@ -27,11 +27,14 @@ import {
 import { reduceDeductions } from './shortfall';
 import { calculateTaxes } from './tax-lines';
 
-/** The profile's position, one step higher from the first pay period after the waiting period. */
+/** The position before the last step increase, the current one, or one step higher once the waiting period is over. */
 function getPositionInEffect({ profile, payday, rules }: PaycheckContext, payTable: PayTable): Position {
-  const { position, lastStepIncreaseDate } = profile;
+  const { position, previousPosition, lastStepIncreaseDate } = profile;
+  if (lastStepIncreaseDate === undefined) return position;
+  if (payday.period.startDate < lastStepIncreaseDate) return previousPosition ?? position;
+
   const waitingWeeks = getWaitingWeeks(rules, position.step);
-  if (lastStepIncreaseDate === undefined || waitingWeeks === undefined) return position;
+  if (waitingWeeks === undefined) return position;
   const isWaitOver =
     countDaysBetween(lastStepIncreaseDate, payday.period.startDate) >= waitingWeeks * DAYS_PER_WEEK;
   return isWaitOver ? changeStep(payTable, position, position.step + 1) : position;

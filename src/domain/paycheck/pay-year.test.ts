@@ -84,6 +84,12 @@ describe('changes in net pay', () => {
   });
 });
 
+test('the previous position pays the periods before the last step increase', () => {
+  const previousPosition = { grade: 12, step: 3, localityCode: 'DCB' };
+  const payYear = getYear2026({ profile: { previousPosition, lastStepIncreaseDate: '2026-05-31' } });
+  expect(findFirstPayDate(payYear, 'step_increase')).toBe('2026-06-18');
+});
+
 test('extra hours apply to one paycheck only', () => {
   const extraHours = { payDate: '2026-03-13', hours: { ...NO_EXTRA_HOURS, overtime: 10 } };
   expect(listLineRuns(calculatePayYear(createPayInputs(), 2026, extraHours), 'overtime')).toEqual([

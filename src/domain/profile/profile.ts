@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { civilDateSchema } from '../dates/civil-date';
 import { DEFAULT_PAYROLL_PROVIDER, payrollProviderSchema } from '../dates/pay-dates';
-import { positionSchema } from '../pay/position';
+import { positionSchema, type Position } from '../pay/position';
 import { retirementPlanSchema } from '../tables/common-schemas';
 import { gradeSchema } from '../tables/pay-table-schema';
 import { taxLocationSchema } from '../tax/tax-location';
@@ -21,10 +21,20 @@ export const profileSchema = z.object({
   birthDate: civilDateSchema.optional(),
   serviceComputationDate: civilDateSchema.optional(),
   lastStepIncreaseDate: civilDateSchema.optional(),
+  /** Pays the periods that start before `lastStepIncreaseDate`. */
+  previousPosition: positionSchema.optional(),
   fullPerformanceGrade: gradeSchema.optional(),
 });
 
 export type Profile = z.infer<typeof profileSchema>;
+
+function isSamePosition(left: Position, right: Position): boolean {
+  // Parsing puts the keys in one order.
+  return (
+    JSON.stringify(positionSchema.safeParse(left).data) ===
+    JSON.stringify(positionSchema.safeParse(right).data)
+  );
+}
 
 /** The same person in `job`. The wait for a step increase carries over only at the same grade and step. */
 export function applyJob(profile: Profile, { position, taxLocation }: Job): Profile {
@@ -34,5 +44,6 @@ export function applyJob(profile: Profile, { position, taxLocation }: Job): Prof
     position,
     taxLocation,
     lastStepIncreaseDate: isSameStep ? profile.lastStepIncreaseDate : undefined,
+    previousPosition: isSamePosition(position, profile.position) ? profile.previousPosition : undefined,
   };
 }
