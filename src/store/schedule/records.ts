@@ -1,3 +1,13 @@
 import type { StoredRecord } from '../persistence/stored-record';
+import { fitnessRecord } from '../trackers/fitness';
+import { leaveRecord } from '../trackers/leave';
+import { marksRecord, scheduleRecord } from './schedule';
+import { wheelsRecord } from './wheels';
 
-export const scheduleRecords: readonly StoredRecord<unknown>[] = [];
+export const scheduleRecords: readonly StoredRecord<unknown>[] = [
+  scheduleRecord,
+  wheelsRecord,
+  marksRecord,
+  leaveRecord,
+  fitnessRecord,
+];

@@ -1,0 +1,125 @@
+import { useMemo } from 'react';
+
+import { formatHours, MARK_STYLES } from '@/components/calendar/schedule-text';
+import { formatCount } from '@/components/format';
+import { Button, DateField, Notice, NumberField, TextField, useFieldErrors } from '@/components/ui';
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import {
+  isLeaveKind,
+  MARK_KINDS,
+  MAX_NOTE_LENGTH,
+  type DayMark,
+  type MarkKind,
+} from '@/domain/schedule/day-mark';
+import { planMarks, type MarkPlanError, type MarkRequest } from '@/domain/schedule/plan-marks';
+import { MAX_SHIFT_HOURS } from '@/domain/schedule/wheel';
+import type { WorkCalendar } from '@/domain/schedule/work-calendar';
+
+const SHORT_KIND_LABELS: Record<MarkKind, string> = {
+  annual: 'Annual',
+  sick: 'Sick',
+  holiday: 'Holiday',
+  short: 'Short',
+  custom: 'Custom',
+};
+
+const NOTE_PLACEHOLDERS: Record<MarkKind, string> = {
+  annual: 'Beach week',
+  sick: 'Dentist',
+  holiday: 'Christmas Eve',
+  short: 'Early release',
+  custom: 'Training, telework, on call',
+};
+
+function describeError(error: MarkPlanError): string {
+  switch (error.code) {
+    case 'range_reversed':
+      return 'The last day comes before the first. Choose a later date.';
+    case 'range_too_long':
+      return 'A range can cover up to a year. Choose an earlier last day.';
+    case 'hours_not_positive':
+      return 'Enter more than 0 hours.';
+    case 'hours_above_day':
+      return `A day has only ${MAX_SHIFT_HOURS} hours.`;
+    case 'hours_above_schedule':
+      return `Your schedule leaves room for ${formatHours(error.availableHours)} at most. Enter that or less.`;
+    case 'no_workdays':
+      return 'You aren’t due to work then, so there is nothing to charge. Choose a last day that includes a workday.';
+    case 'already_on_leave':
+      return 'That time is already fully on leave. Edit or delete the existing leave first.';
+    case 'already_holiday':
+      return 'That day is already a holiday.';
+  }
+}
+
+interface MarkFormProps {
+  calendar: WorkCalendar;
+  request: MarkRequest;
+  onChange: (changes: Partial<MarkRequest>) => void;
+  onSave: (marks: Omit<DayMark, 'id'>[]) => void;
+  onCancel: () => void;
+}
+
+export function MarkForm({ calendar, request, onChange, onSave, onCancel }: MarkFormProps) {
+  const { hasErrors, trackField } = useFieldErrors();
+  const { kind, startDate, endDate } = request;
+  const plan = useMemo(() => planMarks(calendar, request), [calendar, request]);
+  const isRange = endDate !== startDate;
+  const firstDayHours = 'marks' in plan && !isRange ? plan.totalHours : undefined;
+
+  return (
+    <>
+      <ChipGroup accessibilityLabel="Kind of mark">
+        {MARK_KINDS.map((option) => (
+          <Chip
+            key={option}
+            label={SHORT_KIND_LABELS[option]}
+            isSelected={option === kind}
+            onPress={() => onChange({ kind: option })}
+          />
+        ))}
+      </ChipGroup>
+      <DateField
+        label="Last day"
+        value={endDate}
+        minimumDate={startDate}
+        onChange={(date) => onChange({ endDate: date ?? startDate })}
+        onErrorChange={trackField('endDate')}
+      />
+      {kind !== 'holiday' && (
+        <NumberField
+          label={`${kind === 'short' ? 'Hours worked' : 'Hours'}${isRange ? ' each day' : ''}`}
+          value={request.hours ?? 0}
+          placeholder={firstDayHours === undefined ? 'As scheduled' : `${firstDayHours}, as scheduled`}
+          maximum={MAX_SHIFT_HOURS}
+          onChange={(hours) => onChange({ hours: hours || null })}
+          onErrorChange={trackField('hours')}
+        />
+      )}
+      <TextField
+        label={kind === 'holiday' ? 'Holiday name' : 'Note'}
+        value={request.note}
+        placeholder={NOTE_PLACEHOLDERS[kind]}
+        maxLength={MAX_NOTE_LENGTH}
+        onChangeText={(note) => onChange({ note })}
+      />
+      {'error' in plan && <Notice tone="warning" message={describeError(plan.error)} />}
+      {'marks' in plan && !hasErrors && isLeaveKind(kind) && (
+        <Notice
+          icon={MARK_STYLES[kind].icon}
+          message={`Uses ${formatHours(plan.totalHours)} of ${MARK_STYLES[kind].label.toLowerCase()}${
+            isRange
+              ? ` over ${formatCount(plan.marks.length, 'workday')}. Days off and holidays aren’t charged`
+              : ''
+          }.`}
+        />
+      )}
+      <Button
+        label="Save"
+        disabled={hasErrors || 'error' in plan}
+        onPress={() => 'marks' in plan && onSave(plan.marks)}
+      />
+      <Button variant="link" label="Cancel" onPress={onCancel} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { showToast } from '@/components/ui';
+import { MAX_WHEEL_COUNT } from '@/domain/schedule/wheel';
+import { wheelsRecord } from '@/store/schedule/wheels';
+
+import { WHEEL_LIMIT_MESSAGE } from '../wheel-errors';
+
+/** Returns a function that opens the editor for a new wheel or for a copy of one, or explains the limit. */
+export function useAddWheel(): (copiedWheelId?: string) => void {
+  const navigation = useNavigation();
+  return (copiedWheelId) => {
+    if (wheelsRecord.getValue().length >= MAX_WHEEL_COUNT) showToast(WHEEL_LIMIT_MESSAGE);
+    else navigation.navigate('WheelEditor', { copiedWheelId });
+  };
+}

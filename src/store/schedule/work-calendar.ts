@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+
+import { isInaugurationDayCounty } from '@/domain/schedule/in-lieu-holidays';
+import { DEFAULT_SCHEDULE } from '@/domain/schedule/schedule';
+import { createWorkCalendar, type WorkCalendar } from '@/domain/schedule/work-calendar';
+
+import { useIsPremium } from '../entitlement';
+import { useProfile } from '../profile';
+import { marksRecord, scheduleRecord } from './schedule';
+import { wheelsRecord } from './wheels';
+
+const FREE_INPUT = { schedule: DEFAULT_SCHEDULE, wheels: [], marks: [] };
+
+function useCalendar(includesSavedData: boolean): WorkCalendar {
+  const schedule = scheduleRecord.useValue();
+  const wheels = wheelsRecord.useValue();
+  const marks = marksRecord.useValue();
+  const observesInaugurationDay = isInaugurationDayCounty(
+    useProfile().position.dutyStation?.countyFips ?? null,
+  );
+  return useMemo(
+    () =>
+      createWorkCalendar({
+        ...(includesSavedData ? { schedule, wheels, marks } : FREE_INPUT),
+        observesInaugurationDay,
+      }),
+    [includesSavedData, schedule, wheels, marks, observesInaugurationDay],
+  );
+}
+
+/** The calendar in effect: 5/8 without marks unless Premium is active. The saved data is untouched. */
+export function useWorkCalendar(): WorkCalendar {
+  return useCalendar(useIsPremium());
+}
+
+/** The saved calendar regardless of Premium, for screens that the paywall already covers. */
+export function useSavedWorkCalendar(): WorkCalendar {
+  return useCalendar(true);
+}
