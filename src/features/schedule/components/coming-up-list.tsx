@@ -9,11 +9,12 @@ import {
 import { formatMoney, formatWeekdayDate } from '@/components/format';
 import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { addDays, type CivilDate } from '@/domain/dates/civil-date';
-import type { PayrollProvider } from '@/domain/dates/pay-dates';
+import { getNextPayday, type PayrollProvider } from '@/domain/dates/pay-dates';
+import { calculatePaycheckInYear } from '@/domain/paycheck/paycheck-sequence';
 import { listUpcomingItems, type UpcomingItem } from '@/domain/schedule/coming-up';
 import type { WorkCalendar } from '@/domain/schedule/work-calendar';
 import { useToday } from '@/store/clock';
-import { useNextPaycheck } from '@/store/paycheck';
+import { usePayInputs } from '@/store/profile';
 
 type RowProps = ComponentProps<typeof ListRow>;
 
@@ -61,7 +62,11 @@ interface ComingUpListProps {
 
 export function ComingUpList({ calendar, provider, onSelectDay }: ComingUpListProps) {
   const today = useToday();
-  const netPayText = formatMoney(useNextPaycheck().net);
+  const inputs = usePayInputs();
+  const netPayText = useMemo(
+    () => formatMoney(calculatePaycheckInYear(inputs, getNextPayday(today, provider)).net),
+    [inputs, today, provider],
+  );
   const items = useMemo(() => listUpcomingItems(calendar, provider, today), [calendar, provider, today]);
   return (
     <>

@@ -47,7 +47,7 @@ export function PremiumHoursCard({ calendar }: { calendar: WorkCalendar }) {
           onPress={() =>
             navigation.navigate('Tabs', {
               screen: 'Calculator',
-              params: { ...hours, periodStartDate: period.startDate },
+              params: { extraHours: hours, periodStartDate: period.startDate },
             })
           }
         />

@@ -36,7 +36,7 @@ function validateCycleLength(dayCount: number): string | undefined {
 }
 
 export function WheelEditorScreen() {
-  const { params = {} } = useRoute<RouteProp<ReactNavigation.RootParamList, 'WheelEditor'>>();
+  const { params = {} } = useRoute<RouteProp<Pick<ReactNavigation.RootParamList, 'WheelEditor'>>>();
   const { draft, wheel, initialWheel, isChanged, updateDraft } = useWheelDraft(params);
   const { hasErrors, trackField } = useFieldErrors();
   const isInUse = useWheelIdInUse() === wheel.id;
