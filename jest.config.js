@@ -1,6 +1,8 @@
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@generated/(.*)$': '<rootDir>/generated/$1',
+  // Metro uses this package's source; its CommonJS build has worklets that Babel cannot process.
+  '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs',
 };
 

@@ -8,3 +8,9 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 
 // A cold first render transforms every module that it evaluates.
 configure({ asyncUtilTimeout: 20_000 });
+
+// The test renderer has no native node handles, and the bottom sheet warns about that on every opening.
+const warn = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") warn(message, ...details);
+};
