@@ -1,23 +1,28 @@
-import { formatMoney } from '@/components/format';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { ShortfallNotice } from '@/components/paycheck';
 import { formatGradeAndStep } from '@/components/position/position-texts';
+import { TaxLocationSheet } from '@/components/position/tax-location-field';
+import { describeLocalTaxGap } from '@/components/tax-location';
 import { Notice } from '@/components/ui';
 import type { Paycheck } from '@/domain/paycheck/paycheck';
 import type { Job } from '@/domain/profile/profile';
-import { getStateName } from '@/domain/tables/selectors';
 import { findLocalTaxGaps } from '@/domain/tax/local-tax-gaps';
+import type { TaxLocation } from '@/domain/tax/tax-location';
 import { useTables } from '@/store/tables/active-tables';
 
 interface PaycheckNoticesProps {
   job: Job;
   paycheck: Paycheck;
-  /** Undefined when the tax location is edited on the same screen. */
-  onFixLocalTax?: () => void;
-  onEditDeductions: () => void;
+  onChangeTaxLocation: (location: TaxLocation) => void;
 }
 
 /** Whatever makes the take-home figure differ from what the user would expect. */
-export function PaycheckNotices({ job, paycheck, onFixLocalTax, onEditDeductions }: PaycheckNoticesProps) {
+export function PaycheckNotices({ job, paycheck, onChangeTaxLocation }: PaycheckNoticesProps) {
+  const navigation = useNavigation();
   const tables = useTables();
+  const [isEditingTaxLocation, setIsEditingTaxLocation] = useState(false);
   const [gap] = findLocalTaxGaps(tables, job.taxLocation);
   const paidStepText = formatGradeAndStep(paycheck.position);
   return (
@@ -28,19 +33,20 @@ export function PaycheckNotices({ job, paycheck, onFixLocalTax, onEditDeductions
       {gap && (
         <Notice
           tone="warning"
-          title="Local tax may be missing"
-          message={`${getStateName(tables, gap.stateCode)} has local income taxes, and yours isn’t set yet.${onFixLocalTax ? '' : ' Add it under “Home, for taxes”.'}`}
-          action={onFixLocalTax && { label: 'Add local tax', onPress: onFixLocalTax }}
+          {...describeLocalTaxGap(gap, job.taxLocation)}
+          action={{ label: 'Add local tax', onPress: () => setIsEditingTaxLocation(true) }}
         />
       )}
-      {paycheck.shortfall > 0 && (
-        <Notice
-          tone="danger"
-          title="Deductions are more than this paycheck"
-          message={`${formatMoney(paycheck.shortfall)} can’t be withheld. Lower a deduction to fix it.`}
-          action={{ label: 'Edit deductions', onPress: onEditDeductions }}
-        />
-      )}
+      <ShortfallNotice
+        shortfall={paycheck.shortfall}
+        action={{ label: 'Edit deductions', onPress: () => navigation.navigate('Deductions') }}
+      />
+      <TaxLocationSheet
+        isOpen={isEditingTaxLocation}
+        onClose={() => setIsEditingTaxLocation(false)}
+        value={job.taxLocation}
+        onChange={onChangeTaxLocation}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Card, Footnote, Row, useIsLargeText } from '@/components/ui';
 import type { Position } from '@/domain/pay/position';
@@ -25,8 +25,8 @@ interface PositionEditorProps {
   onChange: (job: Job) => void;
   /** Defaults to the table in effect today. */
   payTable?: PayTable;
-  /** A further select, shown beside the locality. */
-  children?: ReactNode;
+  /** Renders a further select beside the locality. */
+  children?: (fieldStyle: ViewStyle) => ReactNode;
 }
 
 /** The card of compact selects that describes a job. */
@@ -95,7 +95,7 @@ export function PositionEditor({
           onSelect={(workplace) => onChange(moveJob(tables, job, workplace))}
           style={getFieldStyle(148)}
         />
-        {children}
+        {children?.(getFieldStyle(108))}
       </Row>
       <Row gap={spacing.sm} align="stretch" wrap>
         <TaxLocationField

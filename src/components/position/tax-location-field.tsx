@@ -1,25 +1,32 @@
 import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { TaxLocationEditor } from '@/components/tax-location/tax-location-editor';
-import { Button, SelectButton, Sheet, SheetScrollView } from '@/components/ui';
+import { TaxLocationEditor } from '@/components/tax-location';
+import { Button, SelectButton, Sheet } from '@/components/ui';
 import { getStateName } from '@/domain/tables/selectors';
 import { findLocalTaxGaps } from '@/domain/tax/local-tax-gaps';
 import type { TaxLocation } from '@/domain/tax/tax-location';
 import { useTables } from '@/store/tables/active-tables';
 
-interface TaxLocationFieldProps {
+interface TaxLocationProps {
   value: TaxLocation;
   onChange: (location: TaxLocation) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function TaxLocationField({ value, onChange, style }: TaxLocationFieldProps) {
+export function TaxLocationSheet({ isOpen, onClose, ...editorProps }: TaxLocationProps & { isOpen: boolean; onClose: () => void }) {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title="State and local tax">
+      <TaxLocationEditor {...editorProps} />
+      <Button label="Done" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+export function TaxLocationField({ style, ...editorProps }: TaxLocationProps & { style?: StyleProp<ViewStyle> }) {
   const tables = useTables();
   const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = () => setIsOpen(false);
-  const stateName = getStateName(tables, value.homeStateCode);
-  const hasGap = findLocalTaxGaps(tables, value).length > 0;
+  const stateName = getStateName(tables, editorProps.value.homeStateCode);
+  const hasGap = findLocalTaxGaps(tables, editorProps.value).length > 0;
   return (
     <>
       <SelectButton
@@ -28,12 +35,7 @@ export function TaxLocationField({ value, onChange, style }: TaxLocationFieldPro
         onPress={() => setIsOpen(true)}
         style={style}
       />
-      <Sheet isOpen={isOpen} onClose={closeSheet} title="State and local tax" isFullHeight>
-        <SheetScrollView>
-          <TaxLocationEditor value={value} onChange={onChange} />
-          <Button label="Done" onPress={closeSheet} />
-        </SheetScrollView>
-      </Sheet>
+      <TaxLocationSheet isOpen={isOpen} onClose={() => setIsOpen(false)} {...editorProps} />
     </>
   );
 }

@@ -8,7 +8,7 @@ const TRACKERS = [
     icon: 'calendar-outline',
     tone: 'accent',
     title: 'Pay period tracker',
-    subtitle: 'The period number and day, at a glance',
+    subtitle: 'The period number and day',
   },
   {
     icon: 'timer-outline',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { formatMoney } from '@/components/format';
@@ -12,10 +11,11 @@ import { calculatePaycheckInYear } from '@/domain/paycheck/paycheck-sequence';
 import { getPayTable } from '@/domain/tables/selectors';
 import { useToday } from '@/store/clock';
 import { useIsPremium } from '@/store/entitlement';
-import { usePayInputs } from '@/store/profile';
+import { updateProfile, usePayInputs } from '@/store/profile';
 
 import { CalculatorLink } from '../components/calculator-link';
 import { HomeHeader } from '../components/home-header';
+import { LeaveTiles } from '../components/leave-tiles';
 import { LockedTrackers } from '../components/locked-trackers';
 import { NextPaycheckCard } from '../components/next-paycheck-card';
 import { PayPeriodCard } from '../components/pay-period-card';
@@ -25,7 +25,6 @@ import { StepConfirmation } from '../components/step-confirmation';
 import { TableUpdateNote } from '../components/table-update-note';
 
 export function HomeScreen() {
-  const navigation = useNavigation();
   const today = useToday();
   const isPremium = useIsPremium();
   const inputs = usePayInputs();
@@ -45,14 +44,14 @@ export function HomeScreen() {
       <PaycheckNotices
         job={profile}
         paycheck={paycheck}
-        onFixLocalTax={() => navigation.navigate('Deductions', { section: 'state' })}
-        onEditDeductions={() => navigation.navigate('Deductions')}
+        onChangeTaxLocation={(taxLocation) => updateProfile({ taxLocation })}
       />
       {isStepDue && <StepConfirmation step={step} />}
       {isPremium && (
         <>
           <PayPeriodCard />
           {!isStepDue && <StepCard step={step} />}
+          <LeaveTiles />
         </>
       )}
       <CalculatorLink />

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { formatDollars, formatDollarsChange, formatMoney, formatPercent } from '@/components/format';
+import { explainLine, explainLineTotal, explainSalary, LineRow, type Explanation, type SalaryPart } from '@/components/paycheck';
+import { Button, ListGroup, ListRow, SectionHeader } from '@/components/ui';
+import type { Salary } from '@/domain/pay/salary';
+
+import { explainNetPay } from '../explain-net-pay';
+import type { Calculation } from '../hooks/use-calculation';
+import { getPeriodSplit, PERIOD_TEXTS, scaleYearlyAmount, type Period } from '../period';
+
+function getSalaryNote({ source, tableRate }: Salary): string | undefined {
+  if (source === 'override') return 'From your SF-50';
+  if (tableRate.isCapped) return 'At the federal pay cap';
+  return source === 'special_rate' ? 'Special rate, instead of locality pay' : undefined;
+}
+
+interface PayBreakdownProps {
+  calculation: Calculation;
+  period: Period;
+  onExplain: (explanation: Explanation) => void;
+}
+
+export function PayBreakdown({ calculation, period, onExplain }: PayBreakdownProps) {
+  const navigation = useNavigation();
+  const { paycheck, payYear } = calculation;
+  const { salary } = paycheck;
+  const { gross, net } = getPeriodSplit(calculation, period);
+  const explainPart = (part: SalaryPart) => () => onExplain(explainSalary(part, paycheck));
+
+  function renderLines(group: 'earnings' | 'deductions') {
+    if (period === 'paycheck') {
+      return paycheck[group].map((line) => (
+        <LineRow key={line.id} line={line} onPress={() => onExplain(explainLine(line, paycheck))} />
+      ));
+    }
+    return payYear[group].map((total) => (
+      <LineRow
+        key={total.line.id}
+        line={total.line}
+        total={scaleYearlyAmount(total.amount, period)}
+        onPress={() => onExplain(explainLineTotal(total, payYear, period))}
+      />
+    ));
+  }
+
+  const earningsRows = renderLines('earnings');
+  return (
+    <>
+      <SectionHeader title="Earnings" />
+      <ListGroup>
+        <ListRow title="Base pay" value={formatDollars(salary.tableRate.baseRate)} onPress={explainPart('base')} />
+        <ListRow
+          title="Locality"
+          titleNote={formatPercent(salary.locality.percent)}
+          value={formatDollarsChange(salary.tableRate.localityAdjustment)}
+          onPress={explainPart('locality')}
+        />
+        <ListRow
+          title="Salary"
+          titleNote={`${formatMoney(paycheck.hourlyRate)} an hour`}
+          subtitle={getSalaryNote(salary)}
+          emphasis="plain"
+          value={formatDollars(salary.annualRate)}
+          onPress={explainPart('salary')}
+        />
+        {(earningsRows.length > 1 || period !== 'paycheck') && earningsRows}
+        <ListRow
+          title={PERIOD_TEXTS[period].gross}
+          emphasis="strong"
+          value={formatMoney(gross)}
+          onPress={period === 'paycheck' ? explainPart('gross') : undefined}
+        />
+      </ListGroup>
+      <SectionHeader
+        title="Deductions"
+        trailing={
+          <Button
+            variant="link"
+            label="Edit"
+            accessibilityLabel="Edit deductions"
+            onPress={() => navigation.navigate('Deductions')}
+            style={{ marginVertical: -13 }}
+          />
+        }
+      />
+      <ListGroup>
+        {renderLines('deductions')}
+        <ListRow
+          title="Take-home"
+          emphasis="strong"
+          value={formatMoney(net)}
+          valueColor="success"
+          onPress={() => onExplain(explainNetPay(getPeriodSplit(calculation, period), period))}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { formatMoney } from '@/components/format';
+import { PaycheckNotices } from '@/components/pay-summary/paycheck-notices';
+import { ExplanationSheet, type EditTarget, type Explanation } from '@/components/paycheck';
+import { PositionEditor } from '@/components/position/position-editor';
+import { IconButton, Notice, Screen, SelectButton } from '@/components/ui';
+
+import { CalculatorLinks } from '../components/calculator-links';
+import { ExtraHoursSheet, summarizeExtraHours } from '../components/extra-hours-sheet';
+import { PayBreakdown } from '../components/pay-breakdown';
+import { TakeHomeCard } from '../components/take-home-card';
+import { useCalculation } from '../hooks/use-calculation';
+import { useReceivedHours } from '../hooks/use-received-hours';
+import { getPeriodSplit, PERIOD_TEXTS, type Period } from '../period';
+import { resetTrial, updateTrial } from '../trial-store';
+
+export function CalculatorScreen() {
+  const navigation = useNavigation();
+  const calculation = useCalculation();
+  const { job, isProfileJob, payTable, paycheck } = calculation;
+  const [period, setPeriod] = useState<Period>('paycheck');
+  const [explanation, setExplanation] = useState<Explanation>();
+  const [isEditingHours, setIsEditingHours] = useState(false);
+  useReceivedHours();
+  useEffect(() => resetTrial, []);
+
+  function editTarget(target: EditTarget) {
+    if (target === 'hours') setIsEditingHours(true);
+    else if (target !== 'position') navigation.navigate('Deductions', { section: target });
+  }
+
+  return (
+    <Screen
+      title="Calculator"
+      summary={{ label: PERIOD_TEXTS[period].takeHome, value: formatMoney(getPeriodSplit(calculation, period).net) }}
+      actions={
+        <>
+          <IconButton icon="bookmark-outline" accessibilityLabel="Saved positions" onPress={() => navigation.navigate('Positions')} />
+          <IconButton
+            icon="share-outline"
+            accessibilityLabel="Share a pay summary"
+            onPress={() => navigation.navigate('ShareSummary', { paycheck })}
+          />
+        </>
+      }
+    >
+      <TakeHomeCard calculation={calculation} period={period} onChangePeriod={setPeriod} />
+      <PositionEditor value={job} payTable={payTable} onChange={(changedJob) => updateTrial({ job: changedJob })}>
+        {(fieldStyle) => (
+          <SelectButton
+            label="Extra hours"
+            valueText={summarizeExtraHours(paycheck.extraHours)}
+            onPress={() => setIsEditingHours(true)}
+            style={fieldStyle}
+          />
+        )}
+      </PositionEditor>
+      {!isProfileJob && (
+        <Notice
+          icon="flask"
+          message="You’re trying a position. Your profile hasn’t changed."
+          action={{ label: 'Back to my position', onPress: () => updateTrial({ job: undefined }) }}
+        />
+      )}
+      <PaycheckNotices job={job} paycheck={paycheck} onChangeTaxLocation={(taxLocation) => updateTrial({ job: { ...job, taxLocation } })} />
+      <PayBreakdown calculation={calculation} period={period} onExplain={setExplanation} />
+      <CalculatorLinks calculation={calculation} />
+      <ExtraHoursSheet isOpen={isEditingHours} onClose={() => setIsEditingHours(false)} calculation={calculation} />
+      <ExplanationSheet
+        explanation={explanation}
+        onClose={() => setExplanation(undefined)}
+        onEdit={editTarget}
+        canEdit={(target) => target !== 'position'}
+      />
+    </Screen>
+  );
+}
