@@ -1,2 +1,3 @@
 export * from './gap-messages';
 export * from './tax-location-editor';
+export * from './state-select';

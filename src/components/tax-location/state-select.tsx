@@ -8,11 +8,14 @@ import { useTables } from '@/store/tables/active-tables';
 
 interface StateSelectProps {
   label: string;
-  stateCode: string;
+  stateCode: string | undefined;
   onChange: (stateCode: string) => void;
+  variant?: 'inset' | 'card';
+  /** Shares an `AdaptiveRow` with another field. */
+  isInRow?: boolean;
 }
 
-export function StateSelect({ label, stateCode, onChange }: StateSelectProps) {
+export function StateSelect({ label, stateCode, onChange, variant, isInRow }: StateSelectProps) {
   const tables = useTables();
   const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
@@ -26,9 +29,10 @@ export function StateSelect({ label, stateCode, onChange }: StateSelectProps) {
     <>
       <SelectButton
         label={label}
-        valueText={getStateName(tables, stateCode)}
+        variant={variant}
+        valueText={stateCode ? getStateName(tables, stateCode) : 'Choose'}
         onPress={() => setIsOpen(true)}
-        style={!isLargeText && styles.half}
+        style={isInRow && !isLargeText && styles.half}
       />
       <SearchSheet
         isOpen={isOpen}

@@ -64,11 +64,13 @@ export function TaxLocationEditor({ value, onChange, onErrorChange }: TaxLocatio
       <HomeTownSelect town={value.homeTown} onChange={(town) => moveSide('home', town)} />
       <AdaptiveRow gap={spacing.sm}>
         <StateSelect
+          isInRow
           label="Home state"
           stateCode={value.homeStateCode}
           onChange={(stateCode) => moveSide('home', { stateCode })}
         />
         <StateSelect
+          isInRow
           label="Work state"
           stateCode={value.workStateCode}
           onChange={(stateCode) => moveSide('work', { stateCode })}

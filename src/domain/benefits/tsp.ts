@@ -1,5 +1,5 @@
 import { getYear, type CivilDate } from '../dates/civil-date';
-import { dollarsToCents, roundCents, type Cents } from '../money/cents';
+import { dollarsToCents, roundCents, roundHalfUp, type Cents } from '../money/cents';
 import type { TspElection } from '../profile/deductions';
 import type { FederalRules } from '../tables/federal-rules-schema';
 
@@ -106,4 +106,22 @@ export function calculateTspContributions(
     isRothCatchUpRequired,
     isLimited: elected.traditional + elected.roth > remainingLimit,
   };
+}
+
+/** The election in the other mode that contributes about the same, in whole dollars or whole percentages. */
+export function changeElectionMode(
+  election: TspElection,
+  mode: TspElection['mode'],
+  basicPay: Cents,
+): TspElection {
+  if (mode === election.mode) return election;
+  const { traditional, roth } = getElectedAmounts(election, basicPay);
+  if (mode === 'amount') {
+    // Rounding up keeps the full match.
+    const roundUp = (amount: Cents) => dollarsToCents(Math.ceil(amount / 100));
+    return { ...election, mode, traditionalAmount: roundUp(traditional), rothAmount: roundUp(roth) };
+  }
+  const traditionalPercent = Math.min(100, roundHalfUp((100 * traditional) / basicPay));
+  const rothPercent = Math.min(100 - traditionalPercent, roundHalfUp((100 * roth) / basicPay));
+  return { ...election, mode, traditionalPercent, rothPercent };
 }

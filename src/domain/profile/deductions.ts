@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { civilDateSchema } from '../dates/civil-date';
-import { ZERO_CENTS } from '../money/cents';
+import { ZERO_CENTS, type Cents } from '../money/cents';
 import { filingStatusSchema, stateCodeSchema } from '../tables/common-schemas';
 
-export const MAXIMUM_PAYCHECK_AMOUNT_CENTS = 20_000_00;
-export const MAXIMUM_ANNUAL_AMOUNT_CENTS = 1_000_000_00;
+export const MAXIMUM_PAYCHECK_AMOUNT_CENTS = 20_000_00 as Cents;
+export const MAXIMUM_ANNUAL_AMOUNT_CENTS = 1_000_000_00 as Cents;
 export const MAXIMUM_FEGLI_MULTIPLE = 5;
 export const MAXIMUM_ALLOWANCE_COUNT = 99;
 export const MAXIMUM_DEPENDENT_COUNT = 20;

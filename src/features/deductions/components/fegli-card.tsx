@@ -1,0 +1,88 @@
+import { formatDollars, formatMoney } from '@/components/format';
+import { Column, Divider, StepperRow, SwitchRow } from '@/components/ui';
+import { dollarsToCents } from '@/domain/money/cents';
+import type { FegliLine } from '@/domain/paycheck/lines';
+import { findLine } from '@/domain/paycheck/paycheck';
+import { MAXIMUM_FEGLI_MULTIPLE, type FegliElection } from '@/domain/profile/deductions';
+
+import { hasFegliOptions } from '../form-schema';
+import type { DraftProps } from '../hooks/use-deductions-draft';
+import { BirthDateField } from './birth-date-field';
+import { DeductionCard } from './deduction-card';
+
+const KINDS: FegliLine['kind'][] = ['fegli_basic', 'fegli_option_a', 'fegli_option_b', 'fegli_option_c'];
+
+function formatMultiple(multiple: number): string {
+  return multiple === 0 ? 'No' : `${multiple}×`;
+}
+
+export function FegliCard({ draft }: DraftProps) {
+  const { fegli } = draft.deductions;
+  const rules = draft.rules.fegli;
+  const changeFegli = (changes: Partial<FegliElection>) =>
+    draft.changeDeductions({ fegli: { ...fegli, ...changes } });
+  const formatRuleAmount = (dollars: number) => formatDollars(dollarsToCents(dollars));
+
+  /** The coverage and cost of an elected part, or else `description`. */
+  function describeCoverage(kind: FegliLine['kind'], description: string, insured = 'of coverage') {
+    const cost = findLine(draft.paycheck, kind)?.cost;
+    return cost ? `${formatDollars(cost.coverage)} ${insured} · ${formatMoney(cost.premium)}` : description;
+  }
+
+  return (
+    <DeductionCard
+      title="Life insurance (FEGLI)"
+      icon="umbrella-outline"
+      paycheck={draft.paycheck}
+      kinds={KINDS}
+    >
+      <Column gap={0}>
+        <SwitchRow
+          title="Basic"
+          subtitle={describeCoverage('fegli_basic', 'About a year’s salary. Options A, B and C need it.')}
+          isOn={fegli.hasBasic}
+          onChange={(hasBasic) => changeFegli({ hasBasic })}
+        />
+        {fegli.hasBasic && (
+          <>
+            <Divider />
+            <SwitchRow
+              title="Option A"
+              emphasis="plain"
+              subtitle={describeCoverage('fegli_option_a', `Adds ${formatRuleAmount(rules.optionACoverage)}`)}
+              isOn={fegli.hasOptionA}
+              onChange={(hasOptionA) => changeFegli({ hasOptionA })}
+            />
+          </>
+        )}
+      </Column>
+      {fegli.hasBasic && (
+        <>
+          <StepperRow
+            label="Option B"
+            subtitle={describeCoverage('fegli_option_b', 'Multiples of your salary')}
+            value={fegli.optionBMultiple}
+            maximum={MAXIMUM_FEGLI_MULTIPLE}
+            formatValue={formatMultiple}
+            onChange={(optionBMultiple) => changeFegli({ optionBMultiple })}
+          />
+          <StepperRow
+            label="Option C"
+            subtitle={describeCoverage(
+              'fegli_option_c',
+              'For your spouse and children',
+              'for a spouse, half for each child',
+            )}
+            value={fegli.optionCMultiple}
+            maximum={MAXIMUM_FEGLI_MULTIPLE}
+            formatValue={formatMultiple}
+            onChange={(optionCMultiple) => changeFegli({ optionCMultiple })}
+          />
+        </>
+      )}
+      {hasFegliOptions(fegli) && (
+        <BirthDateField draft={draft} hint="The options are priced by age, in five-year bands from 35." />
+      )}
+    </DeductionCard>
+  );
+}
