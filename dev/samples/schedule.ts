@@ -5,8 +5,7 @@ import type { DayMark } from '@/domain/schedule/day-mark';
 import { DEFAULT_SCHEDULE } from '@/domain/schedule/schedule';
 import type { Wheel } from '@/domain/schedule/wheel';
 import { WHEEL_TEMPLATES } from '@/domain/schedule/wheel-templates';
-import { marksRecord, scheduleRecord } from '@/store/schedule/schedule';
-import { wheelsRecord } from '@/store/schedule/wheels';
+import { marksRecord, scheduleRecord, wheelsRecord } from '@/store/schedule/schedule';
 import { fitnessRecord } from '@/store/trackers/fitness';
 import { leaveRecord } from '@/store/trackers/leave';
 

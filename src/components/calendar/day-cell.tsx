@@ -11,6 +11,14 @@ import { describeDay, getDayAppearance } from './day-appearance';
 /** Seven cells share the width of a phone, which limits how far their text can grow. */
 export const GRID_MAXIMUM_FONT_SCALE = 1.3;
 
+export function PaydayBadge() {
+  return (
+    <View style={useStyles().paydayBadge}>
+      <Icon name="logo-usd" size={9} color="card" />
+    </View>
+  );
+}
+
 interface DayCellProps {
   day: CalendarDay;
   pattern: Pattern;
@@ -21,7 +29,7 @@ interface DayCellProps {
 export function DayCell({ day, pattern, isToday, onPress }: DayCellProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { label, tone, isAbsence, dotTones, cornerBadge } = getDayAppearance(day, pattern);
+  const { label, tone, isAbsence, dotTones, marker } = getDayAppearance(day, pattern);
   const accessibilityLabel = `${describeDay(day, pattern)}${isToday ? ', Today' : ''}`;
 
   const content = (
@@ -41,28 +49,26 @@ export function DayCell({ day, pattern, isToday, onPress }: DayCellProps) {
       >
         {getDayOfMonth(day.date)}
       </Text>
-      <Text
-        variant="label"
-        color={tone ?? 'textMuted'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <View style={styles.labelRow}>
+        <Text
+          variant="label"
+          color={tone ?? 'textMuted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {marker && <Icon name={marker.icon} size={10} color={marker.tone} />}
+      </View>
       <View style={styles.dots}>
         {dotTones.map((dotTone) => (
           <View key={dotTone} style={[styles.dot, { backgroundColor: colors[`${dotTone}Fill`] }]} />
         ))}
       </View>
-      {cornerBadge && (
-        <View style={[styles.badge, styles.leftBadge, { backgroundColor: colors[cornerBadge.tone] }]}>
-          <Icon name={cornerBadge.icon} size={9} color="card" />
-        </View>
-      )}
       {day.payday && (
-        <View style={[styles.badge, styles.paydayBadge]}>
-          <Icon name="logo-usd" size={9} color="card" />
+        <View style={styles.corner}>
+          <PaydayBadge />
         </View>
       )}
     </View>
@@ -92,18 +98,17 @@ const useStyles = createStyles((colors) => ({
   },
   absence: { borderStyle: 'dashed', backgroundColor: colors.card },
   today: { borderStyle: 'solid', borderColor: colors.accent },
-  label: { fontSize: 11, lineHeight: 14, minHeight: 14 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 1, minHeight: 14, maxWidth: '100%' },
+  label: { flexShrink: 1, fontSize: 11, lineHeight: 14 },
   dots: { flexDirection: 'row', height: 7, gap: 2 },
   dot: { width: 5, height: 5, borderRadius: radii.pill },
-  badge: {
-    position: 'absolute',
-    top: -5,
+  corner: { position: 'absolute', top: -5, right: -3 },
+  paydayBadge: {
     width: 15,
     height: 15,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
+    backgroundColor: colors.success,
   },
-  leftBadge: { left: -3 },
-  paydayBadge: { right: -3, backgroundColor: colors.success },
 }));

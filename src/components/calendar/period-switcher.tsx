@@ -48,7 +48,7 @@ export function PeriodSwitcher({
       />
       {onPressTitle ? (
         <Touchable
-          accessibilityLabel={`${title}, choose a ${unitName}`}
+          accessibilityLabel={[title, subtitle, `choose a ${unitName}`].filter(Boolean).join(', ')}
           onPress={onPressTitle}
           style={styles.center}
         >

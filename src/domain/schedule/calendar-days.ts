@@ -13,8 +13,8 @@ import { listPaydays, type Payday, type PayrollProvider } from '../dates/pay-dat
 import { getOffsetInPayPeriod, getPayPeriod } from '../dates/pay-periods';
 import type { DayMark } from './day-mark';
 import type { ScheduledHoliday } from './in-lieu-holidays';
-import { listLeaveCharges, type LeaveCharge } from './leave-charges';
-import { getPatternShift } from './pattern';
+import { listLeaveCharges, sumLeaveHours, type LeaveCharge } from './leave-charges';
+import { getPatternShift, type Pattern } from './pattern';
 import { WEEKDAY_OFFSETS } from './schedule';
 import type { Shift } from './wheel';
 import type { WorkCalendar } from './work-calendar';
@@ -70,6 +70,12 @@ export function getCalendarDay(
     marks: calendar.marksByDate.get(date) ?? [],
     leaveCharges: listLeaveCharges(calendar, date),
   };
+}
+
+/** False on a day off, an excused holiday and a full day of leave. */
+export function isDayWorked(day: CalendarDay, pattern: Pattern): boolean {
+  const isExcused = day.holiday !== null && !pattern.worksHolidays;
+  return day.shift !== null && !isExcused && sumLeaveHours(day.leaveCharges) < day.shift.hours;
 }
 
 /** Each date from `startDate` through `endDate`. */

@@ -1,7 +1,9 @@
 import { addDays, type CivilDate } from '../dates/civil-date';
 import type { Payday, PayrollProvider } from '../dates/pay-dates';
-import { getCalendarDay, type CalendarDay } from './calendar-days';
+import { getCalendarDay, isDayWorked, type CalendarDay } from './calendar-days';
 import { isLeaveKind, type DayMark, type LeaveKind } from './day-mark';
+import type { Pattern } from './pattern';
+import type { Shift } from './wheel';
 import type { WorkCalendar } from './work-calendar';
 
 export interface UpcomingLeave {
@@ -15,6 +17,7 @@ export interface UpcomingLeave {
 export type UpcomingItem =
   | { type: 'payday'; date: CivilDate; payday: Payday }
   | { type: 'holiday'; date: CivilDate; name: string; isInLieu: boolean; hours: number }
+  | { type: 'shift'; date: CivilDate; shift: Shift }
   | { type: 'day_off'; date: CivilDate }
   | { type: 'mark'; date: CivilDate; mark: DayMark }
   | UpcomingLeave;
@@ -22,6 +25,7 @@ export type UpcomingItem =
 /** Exceeds the longest gap between two federal holidays. */
 const LOOKAHEAD_DAYS = 120;
 const MAX_ITEMS_BY_TYPE: Record<UpcomingItem['type'], number> = {
+  shift: 1,
   payday: 1,
   holiday: 1,
   day_off: 1,
@@ -29,9 +33,11 @@ const MAX_ITEMS_BY_TYPE: Record<UpcomingItem['type'], number> = {
   mark: 2,
 };
 
-function listSingleDayItems(day: CalendarDay): UpcomingItem[] {
+function listSingleDayItems(day: CalendarDay, pattern: Pattern): UpcomingItem[] {
   const { date, holiday, payday, shift } = day;
   const items: UpcomingItem[] = [];
+  if (shift && pattern.type === 'wheel' && isDayWorked(day, pattern))
+    items.push({ type: 'shift', date, shift });
   if (holiday && shift) {
     items.push({
       type: 'holiday',
@@ -60,7 +66,7 @@ export function listUpcomingItems(
 
   for (let offset = 0; offset < LOOKAHEAD_DAYS; offset++) {
     const day = getCalendarDay(calendar, provider, addDays(today, offset));
-    items.push(...listSingleDayItems(day));
+    items.push(...listSingleDayItems(day, calendar.pattern));
     const charges = day.leaveCharges.filter((charge) => charge.hours > 0);
     if (charges.length === 0 && day.shift && !day.holiday) openLeave = null;
     for (const { kind, hours } of charges) {

@@ -12,6 +12,8 @@ export const dayMarkSchema = z.object({
   kind: z.enum(MARK_KINDS),
   /** Hours of leave for `annual` and `sick`; hours worked for `short`. A holiday covers the whole shift. */
   hours: z.number().min(0).max(MAX_SHIFT_HOURS),
+  /** Leave for the whole shift, whose charge follows the shift's length when the schedule changes. */
+  isFullDay: z.boolean().optional(),
   note: z.string().max(MAX_NOTE_LENGTH),
 });
 

@@ -1,8 +1,7 @@
 import { countDaysBetween, toLocalDateTime, type CivilDate } from '../dates/civil-date';
 import type { Payday, PayrollProvider } from '../dates/pay-dates';
-import { getCalendarDay, listDates, type CalendarDay } from './calendar-days';
+import { getCalendarDay, isDayWorked, listDates, type CalendarDay } from './calendar-days';
 import { isLeaveKind, type DayMark } from './day-mark';
-import { sumLeaveHours } from './leave-charges';
 import { getShiftEndMinute, type Shift } from './wheel';
 import type { WorkCalendar } from './work-calendar';
 
@@ -42,11 +41,10 @@ export function getShiftTimes(shift: Shift, date: CivilDate): { startTime: Date;
 
 function listDayItems({ pattern }: WorkCalendar, day: CalendarDay): ExportItem[] {
   const { date, shift, holiday, payday } = day;
-  const isExcused = holiday !== null && !pattern.worksHolidays;
-  const isWorked = shift !== null && !isExcused && sumLeaveHours(day.leaveCharges) < shift.hours;
+  const isWorked = isDayWorked(day, pattern);
   const items: ExportItem[] = [];
 
-  if (isWorked && pattern.type === 'wheel')
+  if (shift && isWorked && pattern.type === 'wheel')
     items.push({ category: 'shifts', date, shift, ...getShiftTimes(shift, date) });
   if (isWorked && day.isEightHourDay) items.push({ category: 'shortDays', date });
   if (day.isRegularDayOff || (!shift && pattern.type === 'wheel')) items.push({ category: 'daysOff', date });

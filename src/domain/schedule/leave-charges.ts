@@ -26,11 +26,25 @@ export function listLeaveCharges(calendar: WorkCalendar, date: CivilDate): Leave
   const charges: LeaveCharge[] = [];
   for (const mark of marks) {
     if (!isLeaveKind(mark.kind)) continue;
-    const hours = Math.min(mark.hours, remainingHours);
+    const hours =
+      mark.isFullDay && !keepsRecordedHours ? remainingHours : Math.min(mark.hours, remainingHours);
     remainingHours -= hours;
     charges.push({ mark, kind: mark.kind, hours });
   }
   return charges;
+}
+
+/** `marks`, with each leave mark before `date` set to the hours that `calendar` charges for it. */
+export function recordPastCharges(
+  calendar: WorkCalendar,
+  marks: readonly DayMark[],
+  date: CivilDate,
+): DayMark[] {
+  return marks.map((mark) => {
+    if (mark.date >= date) return mark;
+    const charge = listLeaveCharges(calendar, mark.date).find((candidate) => candidate.mark === mark);
+    return charge ? { ...mark, hours: charge.hours } : mark;
+  });
 }
 
 export function sumLeaveHours(charges: readonly LeaveCharge[]): number {

@@ -1,5 +1,5 @@
 import { createTestCalendar, createTestMark } from '../../../tests/support/schedule-fixtures';
-import { listLeaveCharges, sumLeaveHours } from './leave-charges';
+import { listLeaveCharges, recordPastCharges, sumLeaveHours } from './leave-charges';
 import { planMarks, type MarkRequest } from './plan-marks';
 
 const request: MarkRequest = {
@@ -79,6 +79,20 @@ describe('listLeaveCharges', () => {
       marks: [fridayLeave],
     });
     expect(sumLeaveHours(listLeaveCharges(calendar, '2027-01-15'))).toBe(0);
+  });
+
+  it('charges a planned full day at the hours of the new pattern', () => {
+    const calendar = createTestCalendar({
+      type: 'aws410',
+      marks: [{ ...createTestMark('2027-01-14', 'annual'), isFullDay: true }],
+    });
+    expect(sumLeaveHours(listLeaveCharges(calendar, '2027-01-14'))).toBe(10);
+  });
+
+  it('records the charged hours of past leave only', () => {
+    const marks = [createTestMark('2027-01-12', 'annual', 12), createTestMark('2027-01-14', 'annual', 12)];
+    const recordedMarks = recordPastCharges(createTestCalendar({ marks }), marks, '2027-01-13');
+    expect(recordedMarks.map((mark) => mark.hours)).toEqual([8, 12]);
   });
 
   it('keeps the charge for leave taken before the pattern changed', () => {

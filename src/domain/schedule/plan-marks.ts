@@ -74,13 +74,10 @@ export function planMarks(calendar: WorkCalendar, request: MarkRequest): MarkPla
     return { error: { code: 'hours_above_schedule', availableHours: mostAvailableHours } };
   }
   const marks = days.map(({ date, availableHours }) => {
-    const hours = requestedHours ?? availableHours;
-    return {
-      date,
-      kind,
-      note: note.trim(),
-      hours: kind === 'custom' ? hours : Math.min(hours, availableHours),
-    };
+    const uncappedHours = requestedHours ?? availableHours;
+    const hours = kind === 'custom' ? uncappedHours : Math.min(uncappedHours, availableHours);
+    const isFullDay = isLeaveKind(kind) && hours === getChargeableHours(calendar, date);
+    return { date, kind, hours, isFullDay, note: note.trim() };
   });
   return { marks, totalHours: marks.reduce((total, mark) => total + mark.hours, 0) };
 }

@@ -101,7 +101,7 @@ describe('summarizeWheel', () => {
     // $35.78 an hour: 52 Sunday nights of 7 night hours at $3.58 and 8 Sunday hours at $8.95.
     const wheel = createTestWheel('N------', { worksHolidays: false });
     const excusedSundayCount = 11; // Each holiday moves to a Sunday, the only workday.
-    expect(summarizeWheel(wheel, rates, '2027-01-10').premiumPay).toBe(
+    expect(summarizeWheel(wheel, rates, '2027-01-10').premiums?.pay).toBe(
       52 * 7 * 358 + (52 - excusedSundayCount) * 8 * 895,
     );
   });
@@ -116,6 +116,6 @@ describe('summarizeWheel', () => {
 
   it('estimates no premium pay for 24-hour tours', () => {
     const shifts = [{ code: 'D', name: 'Tour', color: 'blue', startMinute: 420, hours: 24 } as const];
-    expect(summarizeWheel(createTestWheel('D--', { shifts }), rates, '2027-01-10').premiumPay).toBeNull();
+    expect(summarizeWheel(createTestWheel('D--', { shifts }), rates, '2027-01-10').premiums).toBeNull();
   });
 });

@@ -10,7 +10,7 @@ import {
 } from '../dates/civil-date';
 import { listHolidays } from '../dates/holidays';
 import { DAYS_PER_PAY_PERIOD, getPayPeriodStart } from '../dates/pay-periods';
-import { subtractCents, sumCents, type Cents } from '../money/cents';
+import { subtractCents, sumCents, ZERO_CENTS, type Cents } from '../money/cents';
 import type { PremiumRates } from '../pay/hourly-rates';
 import { calculatePremiumPay } from '../pay/premium-pay';
 import { getHoursPerPayPeriod, getPatternShift, type Pattern } from './pattern';
@@ -20,6 +20,14 @@ import { createWheelCalendar, type WorkCalendar } from './work-calendar';
 
 const SUMMARY_PERIOD_COUNT = 26;
 export const SUMMARY_DAY_COUNT = SUMMARY_PERIOD_COUNT * DAYS_PER_PAY_PERIOD;
+
+interface PremiumTotals {
+  nightHours: number;
+  sundayHours: number;
+  holidayHours: number;
+  /** Before tax and after the cap. */
+  pay: Cents;
+}
 
 export interface WheelSummary {
   hoursPerPayPeriod: number;
@@ -31,8 +39,8 @@ export interface WheelSummary {
   nightShiftCount: number;
   /** Null when the cycle has no day off. */
   longestWorkdayRun: number | null;
-  /** Night, Sunday and holiday pay after the cap; null when a shift is too long for General Schedule premium pay. */
-  premiumPay: Cents | null;
+  /** Null when a shift is too long for General Schedule premium pay. */
+  premiums: PremiumTotals | null;
 }
 
 function getLongestWorkdayRun({ cycle }: Pattern): number | null {
@@ -47,13 +55,17 @@ function getLongestWorkdayRun({ cycle }: Pattern): number | null {
   return longestRun;
 }
 
-function sumPremiumPay(calendar: WorkCalendar, rates: PremiumRates, startDate: CivilDate): Cents {
-  const amounts = Array.from({ length: SUMMARY_PERIOD_COUNT }, (_, index) => {
+function sumPremiums(calendar: WorkCalendar, rates: PremiumRates, startDate: CivilDate): PremiumTotals {
+  const totals = { nightHours: 0, sundayHours: 0, holidayHours: 0, pay: ZERO_CENTS };
+  for (let index = 0; index < SUMMARY_PERIOD_COUNT; index++) {
     const hours = getPremiumHours(calendar, rates.rules, addDays(startDate, index * DAYS_PER_PAY_PERIOD));
     const { payablePay, payableAvailabilityPay } = calculatePremiumPay(rates, hours);
-    return subtractCents(payablePay, payableAvailabilityPay);
-  });
-  return sumCents(amounts);
+    totals.nightHours += hours.night;
+    totals.sundayHours += hours.sunday;
+    totals.holidayHours += hours.holiday;
+    totals.pay = sumCents([totals.pay, subtractCents(payablePay, payableAvailabilityPay)]);
+  }
+  return totals;
 }
 
 export function isCommonDayOff(patterns: readonly Pattern[], dayIndex: DayIndex): boolean {
@@ -97,6 +109,6 @@ export function summarizeWheel(wheel: Wheel, rates: PremiumRates, date: CivilDat
     holidayOffCount: holidaysOff.length,
     nightShiftCount,
     longestWorkdayRun: getLongestWorkdayRun(pattern),
-    premiumPay: hasFirefighterTours(pattern) ? null : sumPremiumPay(calendar, rates, startDate),
+    premiums: hasFirefighterTours(pattern) ? null : sumPremiums(calendar, rates, startDate),
   };
 }

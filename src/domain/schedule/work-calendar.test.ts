@@ -114,6 +114,16 @@ describe('listUpcomingItems', () => {
     ]);
   });
 
+  it('lists the next shift of a wheel that is not on leave', () => {
+    const calendar = createTestCalendar({
+      wheel: createTestWheel('DN--'),
+      marks: [createTestMark('2027-01-10', 'sick')],
+    });
+    expect(
+      listUpcomingItems(calendar, 'gsa', '2027-01-10').filter((item) => item.type === 'shift'),
+    ).toMatchObject([{ date: '2027-01-11', shift: { code: 'N' } }]);
+  });
+
   it('joins leave across a weekend and a holiday', () => {
     const marks = [createTestMark('2027-01-15', 'annual'), createTestMark('2027-01-19', 'annual')];
     const items = listUpcomingItems(createTestCalendar({ marks }), 'gsa', '2027-01-10');

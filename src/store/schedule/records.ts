@@ -1,8 +1,7 @@
 import type { StoredRecord } from '../persistence/stored-record';
 import { fitnessRecord } from '../trackers/fitness';
 import { leaveRecord } from '../trackers/leave';
-import { marksRecord, scheduleRecord } from './schedule';
-import { wheelsRecord } from './wheels';
+import { marksRecord, scheduleRecord, wheelsRecord } from './schedule';
 
 export const scheduleRecords: readonly StoredRecord<unknown>[] = [
   scheduleRecord,

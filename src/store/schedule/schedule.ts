@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import type { CivilDate } from '@/domain/dates/civil-date';
 import { dayMarkSchema, type DayMark } from '@/domain/schedule/day-mark';
+import { recordPastCharges } from '@/domain/schedule/leave-charges';
 import { DEFAULT_SCHEDULE, scheduleSchema, type Schedule } from '@/domain/schedule/schedule';
+import { MAX_WHEEL_COUNT, wheelSchema } from '@/domain/schedule/wheel';
+import { createWorkCalendar } from '@/domain/schedule/work-calendar';
 
 import { useClockStore } from '../clock';
 import { createId } from '../create-id';
@@ -15,6 +18,14 @@ export const scheduleRecord = createStoredRecord({
   defaultValue: DEFAULT_SCHEDULE,
 });
 
+export const wheelsRecord = createStoredRecord({
+  name: 'wheels',
+  label: 'Wheels',
+  schema: z.array(wheelSchema).max(MAX_WHEEL_COUNT),
+  defaultValue: [],
+  countEntries: (wheels) => wheels.length,
+});
+
 export const marksRecord = createStoredRecord({
   name: 'marks',
   label: 'Calendar marks',
@@ -25,9 +36,19 @@ export const marksRecord = createStoredRecord({
 
 type PatternChanges = Partial<Pick<Schedule, 'type' | 'fourTenWeekdayOff' | 'fiveFourNine' | 'wheelId'>>;
 
+/** Leave before today keeps the hours that the outgoing pattern charged for it. */
 export function changePattern(changes: PatternChanges): void {
   const patternChangeDate = useClockStore.getState().today;
-  scheduleRecord.updateValue((schedule) => ({ ...schedule, ...changes, patternChangeDate }));
+  const schedule = scheduleRecord.getValue();
+  const marks = marksRecord.getValue();
+  const outgoingCalendar = createWorkCalendar({
+    schedule,
+    marks,
+    wheels: wheelsRecord.getValue(),
+    observesInaugurationDay: false,
+  });
+  marksRecord.setValue(recordPastCharges(outgoingCalendar, marks, patternChangeDate));
+  scheduleRecord.setValue({ ...schedule, ...changes, patternChangeDate });
 }
 
 /** A null `shiftCode` restores the pattern's own shift. */

@@ -1,21 +1,15 @@
-import { z } from 'zod';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { MAX_WHEEL_COUNT, type Wheel } from '@/domain/schedule/wheel';
 
-import { MAX_WHEEL_COUNT, wheelSchema, type Wheel } from '@/domain/schedule/wheel';
-
-import { createStoredRecord } from '../persistence/stored-record';
-import { changePattern, scheduleRecord } from './schedule';
-
-export const wheelsRecord = createStoredRecord({
-  name: 'wheels',
-  label: 'Wheels',
-  schema: z.array(wheelSchema).max(MAX_WHEEL_COUNT),
-  defaultValue: [],
-  countEntries: (wheels) => wheels.length,
-});
+import { changePattern, scheduleRecord, wheelsRecord } from './schedule';
 
 /** The id of the wheel that the calendar shows, or null on a fixed schedule. */
+function getWheelIdInUse(schedule: Schedule): string | null {
+  return schedule.type === 'wheel' ? schedule.wheelId : null;
+}
+
 export function useWheelIdInUse(): string | null {
-  return scheduleRecord.useSelector((schedule) => (schedule.type === 'wheel' ? schedule.wheelId : null));
+  return scheduleRecord.useSelector(getWheelIdInUse);
 }
 
 /** Replaces the wheel with the same id, or adds `wheel`. Returns false when that would exceed the limit. */
@@ -23,6 +17,8 @@ export function saveWheel(wheel: Wheel): boolean {
   const wheels = wheelsRecord.getValue();
   const isNew = !wheels.some(({ id }) => id === wheel.id);
   if (isNew && wheels.length >= MAX_WHEEL_COUNT) return false;
+  // Editing the wheel in use changes the pattern, so past leave is recorded first.
+  if (getWheelIdInUse(scheduleRecord.getValue()) === wheel.id) selectWheel(wheel.id);
   wheelsRecord.setValue(
     isNew ? [...wheels, wheel] : wheels.map((saved) => (saved.id === wheel.id ? wheel : saved)),
   );
@@ -35,9 +31,7 @@ export function selectWheel(wheelId: string): void {
 
 /** Also deletes the wheel's swaps. Deleting the wheel in use selects 5/8. */
 export function deleteWheel(wheelId: string): void {
-  const schedule = scheduleRecord.getValue();
-  if (schedule.type === 'wheel' && schedule.wheelId === wheelId)
-    changePattern({ type: 'r58', wheelId: null });
+  if (getWheelIdInUse(scheduleRecord.getValue()) === wheelId) changePattern({ type: 'r58', wheelId: null });
   scheduleRecord.updateValue((current) => ({
     ...current,
     swaps: current.swaps.filter((swap) => swap.patternId !== wheelId),

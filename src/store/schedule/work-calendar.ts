@@ -6,8 +6,7 @@ import { createWorkCalendar, type WorkCalendar } from '@/domain/schedule/work-ca
 
 import { useIsPremium } from '../entitlement';
 import { useProfile } from '../profile';
-import { marksRecord, scheduleRecord } from './schedule';
-import { wheelsRecord } from './wheels';
+import { marksRecord, scheduleRecord, wheelsRecord } from './schedule';
 
 const FREE_INPUT = { schedule: DEFAULT_SCHEDULE, wheels: [], marks: [] };
 

@@ -3,8 +3,11 @@ import { useMemo, type ComponentProps } from 'react';
 import {
   formatDateRange,
   formatHours,
+  formatShiftName,
   formatShortHours,
+  formatTime,
   MARK_STYLES,
+  SHIFT_TONES,
 } from '@/components/calendar/schedule-text';
 import { formatMoney, formatWeekdayDate } from '@/components/format';
 import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
@@ -25,6 +28,13 @@ function formatUpcomingDate(date: CivilDate, today: CivilDate): string {
 
 function getRowProps(item: UpcomingItem, dateText: string, netPayText: string): RowProps {
   switch (item.type) {
+    case 'shift':
+      return {
+        icon: 'briefcase-outline',
+        tone: SHIFT_TONES[item.shift.color],
+        title: formatShiftName(item.shift),
+        subtitle: `${dateText} · ${formatTime(item.shift.startMinute)}`,
+      };
     case 'payday':
       return {
         icon: 'cash-outline',

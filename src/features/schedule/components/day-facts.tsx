@@ -46,12 +46,14 @@ export function DayFacts({ day, pattern }: { day: CalendarDay; pattern: Pattern 
           subtitle={describeHoliday(holiday, pattern)}
         />
       )}
-      <ListRow
-        icon={shift && !isExcused ? 'briefcase-outline' : 'cafe-outline'}
-        tone={shift && isWheel ? SHIFT_TONES[shift.color] : 'accent'}
-        title={isExcused ? `Off, paid ${formatHours(shift.hours)}` : formatWorkStatus(day, isWheel)}
-        subtitle={shiftDetails.filter(Boolean).join('\n')}
-      />
+      {(shift || !holiday || shift !== day.patternShift) && (
+        <ListRow
+          icon={shift && !isExcused ? 'briefcase-outline' : 'cafe-outline'}
+          tone={shift && isWheel ? SHIFT_TONES[shift.color] : 'accent'}
+          title={isExcused ? `Off, paid ${formatHours(shift.hours)}` : formatWorkStatus(day, isWheel)}
+          subtitle={shiftDetails.filter(Boolean).join('\n')}
+        />
+      )}
       {payday && (
         <ListRow
           icon="cash-outline"

@@ -8,6 +8,7 @@ import type { PayrollProvider } from '@/domain/dates/pay-dates';
 import { DAYS_PER_PAY_PERIOD, getPayPeriod } from '@/domain/dates/pay-periods';
 import { getCalendarDay } from '@/domain/schedule/calendar-days';
 import type { DayMark } from '@/domain/schedule/day-mark';
+import { sumLeaveHours } from '@/domain/schedule/leave-charges';
 import type { MarkRequest } from '@/domain/schedule/plan-marks';
 import type { WorkCalendar } from '@/domain/schedule/work-calendar';
 import { playSuccessHaptic } from '@/services/haptics';
@@ -27,7 +28,7 @@ export interface DayDraft {
 
 function describePeriodDay(date: CivilDate): string {
   const period = getPayPeriod(date);
-  return `Pay period ${period.number}, day ${countDaysBetween(period.startDate, date) + 1} of ${DAYS_PER_PAY_PERIOD}`;
+  return `Pay period ${period.number} of ${period.leaveYear}, day ${countDaysBetween(period.startDate, date) + 1} of ${DAYS_PER_PAY_PERIOD}`;
 }
 
 interface DaySheetProps {
@@ -61,6 +62,14 @@ export function DaySheet({ sheet, calendar, provider }: DaySheetProps) {
       showToast(`${MARK_STYLES[mark.kind].label} deleted`, { label: 'Undo', onPress: undo });
     }
 
+    function editMark({ id, kind, hours, isFullDay, note }: DayMark) {
+      const isAsScheduled =
+        hours === 0 || (isFullDay && sumLeaveHours(day.leaveCharges) === day.shift?.hours);
+      sheet.update({
+        request: { ...oneDay, kind, hours: isAsScheduled ? null : hours, note, replacedMarkId: id },
+      });
+    }
+
     function unlockMarks() {
       sheet.close();
       runPremiumAction(() => sheet.open(date, { date, request: null }));
@@ -85,9 +94,7 @@ export function DaySheet({ sheet, calendar, provider }: DaySheetProps) {
             <DayMarks
               day={day}
               onAdd={(kind) => sheet.update({ request: { ...oneDay, kind, hours: null, note: '' } })}
-              onEdit={({ id, kind, hours, note }) =>
-                sheet.update({ request: { ...oneDay, kind, hours, note, replacedMarkId: id } })
-              }
+              onEdit={editMark}
               onDelete={deleteMark}
             />
             <DayChanges day={day} calendar={calendar} />

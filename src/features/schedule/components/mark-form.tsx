@@ -4,16 +4,20 @@ import { formatHours, MARK_STYLES } from '@/components/calendar/schedule-text';
 import { formatCount } from '@/components/format';
 import { Button, DateField, Notice, NumberField, TextField, useFieldErrors } from '@/components/ui';
 import { Chip, ChipGroup } from '@/components/ui/chip';
+import { addDays } from '@/domain/dates/civil-date';
 import {
   isLeaveKind,
   MARK_KINDS,
   MAX_NOTE_LENGTH,
   type DayMark,
+  type LeaveKind,
   type MarkKind,
 } from '@/domain/schedule/day-mark';
 import { planMarks, type MarkPlanError, type MarkRequest } from '@/domain/schedule/plan-marks';
 import { MAX_SHIFT_HOURS } from '@/domain/schedule/wheel';
 import type { WorkCalendar } from '@/domain/schedule/work-calendar';
+import { useToday } from '@/store/clock';
+import { useLeaveBalances } from '@/store/trackers/leave';
 
 const SHORT_KIND_LABELS: Record<MarkKind, string> = {
   annual: 'Annual',
@@ -21,14 +25,6 @@ const SHORT_KIND_LABELS: Record<MarkKind, string> = {
   holiday: 'Holiday',
   short: 'Short',
   custom: 'Custom',
-};
-
-const NOTE_PLACEHOLDERS: Record<MarkKind, string> = {
-  annual: 'Beach week',
-  sick: 'Dentist',
-  holiday: 'Christmas Eve',
-  short: 'Early release',
-  custom: 'Training, telework, on call',
 };
 
 function describeError(error: MarkPlanError): string {
@@ -50,6 +46,31 @@ function describeError(error: MarkPlanError): string {
     case 'already_holiday':
       return 'That day is already a holiday.';
   }
+}
+
+function LeaveSummary({
+  kind,
+  request,
+  totalHours,
+  dayCount,
+}: {
+  kind: LeaveKind;
+  request: MarkRequest;
+  totalHours: number;
+  dayCount: number;
+}) {
+  const today = useToday();
+  const { annualHours, sickHours } = useLeaveBalances(addDays(request.startDate, -1));
+  const balanceHours = kind === 'annual' ? annualHours : sickHours;
+  const isRange = request.endDate !== request.startDate;
+  const sentences = [
+    `Uses ${formatHours(totalHours)} of ${MARK_STYLES[kind].label.toLowerCase()}${isRange ? ` over ${formatCount(dayCount, 'workday')}` : ''}.`,
+    isRange && 'Days off and holidays aren’t charged.',
+    balanceHours !== null &&
+      request.startDate >= today &&
+      `You’ll have ${formatHours(balanceHours)} the day before.`,
+  ];
+  return <Notice icon={MARK_STYLES[kind].icon} message={sentences.filter(Boolean).join(' ')} />;
 }
 
 interface MarkFormProps {
@@ -81,6 +102,7 @@ export function MarkForm({ calendar, request, onChange, onSave, onCancel }: Mark
       </ChipGroup>
       <DateField
         label="Last day"
+        hint={isRange ? undefined : 'Choose a later date to mark several days.'}
         value={endDate}
         minimumDate={startDate}
         onChange={(date) => onChange({ endDate: date ?? startDate })}
@@ -99,19 +121,17 @@ export function MarkForm({ calendar, request, onChange, onSave, onCancel }: Mark
       <TextField
         label={kind === 'holiday' ? 'Holiday name' : 'Note'}
         value={request.note}
-        placeholder={NOTE_PLACEHOLDERS[kind]}
+        placeholder="Optional"
         maxLength={MAX_NOTE_LENGTH}
         onChangeText={(note) => onChange({ note })}
       />
       {'error' in plan && <Notice tone="warning" message={describeError(plan.error)} />}
       {'marks' in plan && !hasErrors && isLeaveKind(kind) && (
-        <Notice
-          icon={MARK_STYLES[kind].icon}
-          message={`Uses ${formatHours(plan.totalHours)} of ${MARK_STYLES[kind].label.toLowerCase()}${
-            isRange
-              ? ` over ${formatCount(plan.marks.length, 'workday')}. Days off and holidays aren’t charged`
-              : ''
-          }.`}
+        <LeaveSummary
+          kind={kind}
+          request={request}
+          totalHours={plan.totalHours}
+          dayCount={plan.marks.length}
         />
       )}
       <Button

@@ -4,8 +4,8 @@ import { usePremiumAction } from '@/components/premium/use-premium-action';
 import { SegmentedControl } from '@/components/ui';
 import type { ScheduleType } from '@/domain/schedule/schedule';
 import { useIsPremium } from '@/store/entitlement';
-import { changePattern, scheduleRecord } from '@/store/schedule/schedule';
-import { selectWheel, wheelsRecord } from '@/store/schedule/wheels';
+import { changePattern, scheduleRecord, wheelsRecord } from '@/store/schedule/schedule';
+import { selectWheel } from '@/store/schedule/wheels';
 
 const PATTERN_OPTIONS: readonly { value: ScheduleType; label: string }[] = [
   { value: 'r58', label: '5/8' },

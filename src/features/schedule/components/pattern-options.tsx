@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { WEEKDAY_NAMES } from '@/components/format';
 import { Button, Row, SelectButton, SelectField } from '@/components/ui';
 import type { Pattern } from '@/domain/schedule/pattern';
-import { changePattern, scheduleRecord } from '@/store/schedule/schedule';
-import { wheelsRecord } from '@/store/schedule/wheels';
+import { changePattern, scheduleRecord, wheelsRecord } from '@/store/schedule/schedule';
 import { spacing } from '@/theme';
 
 import { FiveFourNineField } from './five-four-nine-field';

@@ -13,7 +13,7 @@ import { createStyles, MINIMUM_TOUCH_SIZE, radii, spacing, useTheme, type ColorN
 
 export const TABLE_MAXIMUM_FONT_SCALE = 1.5;
 
-const LABEL_WIDTH = 90;
+const LABEL_WIDTH = 96;
 const MINIMUM_COLUMN_WIDTH = 62;
 
 interface TableLayout {

@@ -1,4 +1,4 @@
-import { formatCompactDollars, formatNumber } from '@/components/format';
+import { formatNumber } from '@/components/format';
 import { Text } from '@/components/ui';
 import type { Wheel } from '@/domain/schedule/wheel';
 import type { WheelSummary } from '@/domain/schedule/wheel-summary';
@@ -8,23 +8,45 @@ import { TABLE_MAXIMUM_FONT_SCALE, TableCell, TableRow } from './comparison-tabl
 
 interface Measure {
   label: string;
-  formatValue: (summary: WheelSummary) => string;
-  /** Also shown below the days. */
+  getValue: (summary: WheelSummary) => number | null | undefined;
+  formatValue?: (value: number) => string;
+  /** A key measure also shows below the days, and its highest value is highlighted. */
   isKey?: boolean;
 }
 
+function formatThousands(cents: number): string {
+  return cents < 100_000 ? `$${formatNumber(cents / 100, 0)}` : `$${formatNumber(cents / 100_000, 1)}k`;
+}
+
 const MEASURES: readonly Measure[] = [
-  { label: 'Hours a pay period', formatValue: (summary) => formatNumber(summary.hoursPerPayPeriod, 1) },
-  { label: 'Weekends off', formatValue: (summary) => String(summary.weekendOffCount), isKey: true },
-  { label: 'Holidays off', formatValue: (summary) => String(summary.holidayOffCount), isKey: true },
-  { label: 'Night shifts', formatValue: (summary) => String(summary.nightShiftCount) },
-  { label: 'Most days in a row', formatValue: (summary) => String(summary.longestWorkdayRun ?? 'All') },
+  { label: 'Hours a pay period', getValue: (summary) => summary.hoursPerPayPeriod },
+  { label: 'Weekends off', getValue: (summary) => summary.weekendOffCount, isKey: true },
+  { label: 'Holidays off', getValue: (summary) => summary.holidayOffCount, isKey: true },
+  { label: 'Night shifts', getValue: (summary) => summary.nightShiftCount },
+  { label: 'Most days in a row', getValue: (summary) => summary.longestWorkdayRun },
+  { label: 'Night hours', getValue: (summary) => summary.premiums?.nightHours },
+  { label: 'Sunday hours', getValue: (summary) => summary.premiums?.sundayHours },
+  { label: 'Holiday hours', getValue: (summary) => summary.premiums?.holidayHours },
   {
     label: 'Premium pay',
-    formatValue: ({ premiumPay }) => (premiumPay === null ? 'n/a' : formatCompactDollars(premiumPay)),
+    getValue: (summary) => summary.premiums?.pay,
+    formatValue: formatThousands,
     isKey: true,
   },
 ];
+
+function listCells(
+  { getValue, formatValue = (value) => formatNumber(value, 1), isKey }: Measure,
+  summaries: readonly WheelSummary[],
+) {
+  const values = summaries.map((summary) => getValue(summary) ?? null);
+  const highestValue = Math.max(...values.map((value) => value ?? 0));
+  const hasLowerValue = values.some((value) => value !== null && value < highestValue);
+  return values.map((value) => ({
+    text: value === null ? 'n/a' : formatValue(value),
+    isHighest: isKey && hasLowerValue && value === highestValue,
+  }));
+}
 
 interface ComparisonTotalsProps {
   wheels: readonly Wheel[];
@@ -49,13 +71,14 @@ export function ComparisonTotals({ wheels, summaries, isCompact }: ComparisonTot
           }
         />
       )}
-      {MEASURES.filter(({ isKey }) => isKey || !isCompact).map(({ label, formatValue }) => {
-        const values = summaries.map(formatValue);
+      {MEASURES.filter(({ isKey }) => isKey || !isCompact).map((measure) => {
+        const { label } = measure;
+        const cells = listCells(measure, summaries);
         return (
           <TableRow
             key={label}
             background={background}
-            accessibilityLabel={`${label}: ${values.map((value, index) => `${wheels[index]?.name} ${value}`).join(', ')}`}
+            accessibilityLabel={`${label}: ${cells.map((cell, index) => `${wheels[index]?.name} ${cell.text}`).join(', ')}`}
             style={isCompact ? styles.compactRow : styles.row}
             label={
               <Text
@@ -68,10 +91,15 @@ export function ComparisonTotals({ wheels, summaries, isCompact }: ComparisonTot
               </Text>
             }
           >
-            {values.map((value, index) => (
+            {cells.map(({ text, isHighest }, index) => (
               <TableCell key={index}>
-                <Text variant="strong" align="center" maxFontSizeMultiplier={TABLE_MAXIMUM_FONT_SCALE}>
-                  {value}
+                <Text
+                  variant="strong"
+                  color={isHighest ? 'success' : 'text'}
+                  align="center"
+                  maxFontSizeMultiplier={TABLE_MAXIMUM_FONT_SCALE}
+                >
+                  {text}
                 </Text>
               </TableCell>
             ))}
@@ -84,6 +112,6 @@ export function ComparisonTotals({ wheels, summaries, isCompact }: ComparisonTot
 
 const useStyles = createStyles((colors) => ({
   title: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.heroBorder },
-  compactRow: { minHeight: 36 },
+  compactRow: { minHeight: 32 },
   row: { minHeight: 56, borderBottomWidth: 1, borderColor: colors.border },
 }));

@@ -11,12 +11,12 @@ import { spacing } from '@/theme';
 
 interface CyclePainterProps {
   wheel: Wheel;
-  error: string | undefined;
+
   onChange: (cycle: string[]) => void;
 }
 
 /** The user chooses a shift, then taps the days that have it. A second tap clears the day. */
-export function CyclePainter({ wheel, error, onChange }: CyclePainterProps) {
+export function CyclePainter({ wheel, onChange }: CyclePainterProps) {
   const { cycle, shifts } = wheel;
   const [selectedCode, setSelectedCode] = useState(shifts[0]?.code);
   const activeCode = shifts.find((shift) => shift.code === selectedCode)?.code ?? OFF_CODE;
@@ -37,7 +37,7 @@ export function CyclePainter({ wheel, error, onChange }: CyclePainterProps) {
   }
 
   return (
-    <Field label="Choose a shift, then tap its days" error={error}>
+    <Field label="Choose a shift, then tap its days">
       <ChipGroup accessibilityLabel="Shift to apply">
         {shifts.map((shift) => (
           <Chip

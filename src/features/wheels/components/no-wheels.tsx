@@ -5,7 +5,7 @@ export function NoWheels({ onAdd }: { onAdd: () => void }) {
     <EmptyState
       icon="sync-outline"
       title="No wheels yet"
-      message="Build your rotation once to see every shift, day off and hour of premium pay for years ahead."
+      message="Enter your rotation once, and see your shifts, days off and premium pay years ahead."
       action={{ label: 'Create a wheel', onPress: onAdd }}
     />
   );

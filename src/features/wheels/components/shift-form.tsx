@@ -56,7 +56,7 @@ export function ShiftForm({ draft, usedCodes, onChange, onSave, onDelete }: Shif
     <>
       <TextField
         label="Shift name"
-        placeholder="Swing"
+        placeholder="For example, Swing"
         value={draft.name}
         maxLength={MAX_NAME_LENGTH}
         error={getFieldError(visibleError, 'name')}
@@ -65,7 +65,7 @@ export function ShiftForm({ draft, usedCodes, onChange, onSave, onDelete }: Shif
       {!isBuiltIn && (
         <TextField
           label="Code on the calendar"
-          placeholder="SW"
+          placeholder="For example, SW"
           autoCapitalize="characters"
           autoCorrect={false}
           value={draft.code}
@@ -106,8 +106,7 @@ export function ShiftForm({ draft, usedCodes, onChange, onSave, onDelete }: Shif
           {SHIFT_COLORS.map((color) => (
             <Chip
               key={color}
-              label={draft.code.toUpperCase() || '•'}
-              accessibilityLabel={color}
+              label={color.charAt(0).toUpperCase() + color.slice(1)}
               tone={SHIFT_TONES[color]}
               isSelected={color === draft.color}
               onPress={() => onChange({ color })}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { showToast } from '@/components/ui';
 import { MAX_WHEEL_COUNT } from '@/domain/schedule/wheel';
-import { wheelsRecord } from '@/store/schedule/wheels';
+import { wheelsRecord } from '@/store/schedule/schedule';
 
 import { WHEEL_LIMIT_MESSAGE } from '../wheel-errors';
 

@@ -5,7 +5,7 @@ import { getPayPeriodStart } from '@/domain/dates/pay-periods';
 import { BUILT_IN_SHIFTS, resizeCycle, type Wheel } from '@/domain/schedule/wheel';
 import { useToday } from '@/store/clock';
 import { createId } from '@/store/create-id';
-import { wheelsRecord } from '@/store/schedule/wheels';
+import { wheelsRecord } from '@/store/schedule/schedule';
 
 const DEFAULT_CYCLE_LENGTH = 14;
 const CREW_LETTERS = [...'ABCDEFGHIJKLMNOPQ'];

@@ -24,7 +24,7 @@ import { createWheelPattern, type Pattern } from '@/domain/schedule/pattern';
 import { MAX_PREMIUM_SHIFT_HOURS } from '@/domain/schedule/premium-hours';
 import { listCommonDaysOff } from '@/domain/schedule/wheel-summary';
 import { useToday } from '@/store/clock';
-import { wheelsRecord } from '@/store/schedule/wheels';
+import { wheelsRecord } from '@/store/schedule/schedule';
 import { spacing } from '@/theme';
 
 import { ComparisonDays } from '../components/comparison-days';
@@ -44,6 +44,7 @@ const MINIMUM_HEIGHT_FOR_KEY_TOTALS = 720;
 
 const ASSUMPTIONS = [
   'Totals cover 26 pay periods, starting with this one. Your leave and one-day swaps are left out.',
+  'The most weekends off, holidays off and premium pay are in green.',
   'A weekend is off when no shift starts on Saturday or Sunday. A night shift has at least half its hours between 6 PM and 6 AM.',
   'Premium pay is night, Sunday and holiday pay before tax, at your current grade, step and locality, within the pay cap. It leaves out overtime.',
   `Shifts over ${MAX_PREMIUM_SHIFT_HOURS} hours show n/a: firefighters on 24-hour tours have their own pay rules.`,
@@ -104,7 +105,7 @@ export function WheelComparisonScreen() {
               ? formatCount(wheels.length, 'wheel')
               : `${wheels.length} of ${allWheels.length}`
           }
-          accessibilityLabel="Choose wheels to compare"
+
           onPress={() => setOpenSheet('filter')}
         />
       </Row>

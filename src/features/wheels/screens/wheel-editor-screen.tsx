@@ -21,7 +21,8 @@ import {
 import { countDaysBetween } from '@/domain/dates/civil-date';
 import { MAX_CYCLE_LENGTH, MAX_NAME_LENGTH, offsetWheel, wheelSchema } from '@/domain/schedule/wheel';
 import { playSuccessHaptic } from '@/services/haptics';
-import { saveWheel, selectWheel, useWheelIdInUse, wheelsRecord } from '@/store/schedule/wheels';
+import { wheelsRecord } from '@/store/schedule/schedule';
+import { saveWheel, selectWheel, useWheelIdInUse } from '@/store/schedule/wheels';
 
 import { CyclePainter } from '../components/cycle-painter';
 import { CycleSources } from '../components/cycle-sources';
@@ -33,6 +34,11 @@ import { getFieldError, WHEEL_ERRORS, WHEEL_LIMIT_MESSAGE } from '../wheel-error
 function validateCycleLength(dayCount: number): string | undefined {
   if (dayCount < 1) return 'A cycle needs at least 1 day.';
   return dayCount > MAX_CYCLE_LENGTH ? WHEEL_ERRORS.cycle_too_long : undefined;
+}
+
+function describeOffset(offsetDays: number): string {
+  if (offsetDays === 0) return 'Days this crew starts after the original';
+  return `Starts ${formatCount(Math.abs(offsetDays), 'day')} ${offsetDays > 0 ? 'after' : 'before'} the original`;
 }
 
 export function WheelEditorScreen() {
@@ -47,8 +53,11 @@ export function WheelEditorScreen() {
 
   const { data: validWheel, error } = wheelSchema.safeParse(wheel);
   const visibleError = status === 'submitted' ? error : undefined;
+  const nameError = getFieldError(visibleError, 'name');
   const cycleError = getFieldError(visibleError, 'cycle');
   const hasVisibleErrors = status === 'submitted' && (hasErrors || !validWheel);
+
+  const offsetDays = countDaysBetween(initialWheel.startDate, draft.startDate);
 
   function submitWheel() {
     if (!validWheel || hasErrors) return setStatus('submitted');
@@ -61,7 +70,13 @@ export function WheelEditorScreen() {
 
   const footer = (
     <>
-      {hasVisibleErrors && <Notice tone="danger" message="Not saved yet. Fix what’s marked in red above." />}
+      {hasVisibleErrors && (
+        <Notice
+          tone="danger"
+          title="Not saved yet"
+          message={nameError ?? cycleError ?? 'Correct the date or the number of days above.'}
+        />
+      )}
       <Button label="Save wheel" onPress={submitWheel} />
     </>
   );
@@ -74,7 +89,7 @@ export function WheelEditorScreen() {
           value={draft.name}
           maxLength={MAX_NAME_LENGTH}
           selectTextOnFocus
-          error={getFieldError(visibleError, 'name')}
+          error={nameError}
           onChangeText={(name) => updateDraft({ name })}
         />
         <DateField
@@ -87,13 +102,11 @@ export function WheelEditorScreen() {
         {params.copiedWheelId && (
           <StepperRow
             label="Offset"
-            subtitle={`${formatCount(countDaysBetween(initialWheel.startDate, draft.startDate), 'day')} after the original`}
-            value={countDaysBetween(initialWheel.startDate, draft.startDate)}
+            subtitle={describeOffset(offsetDays)}
+            value={offsetDays}
             minimum={-draft.cycleLength}
             maximum={draft.cycleLength}
-            onChange={(offsetDays) =>
-              updateDraft({ startDate: offsetWheel(initialWheel, offsetDays).startDate })
-            }
+            onChange={(dayCount) => updateDraft({ startDate: offsetWheel(initialWheel, dayCount).startDate })}
           />
         )}
       </Card>
@@ -110,7 +123,7 @@ export function WheelEditorScreen() {
           onChange={(cycleLength) => updateDraft({ cycleLength })}
           onErrorChange={trackField('cycleLength')}
         />
-        <CyclePainter wheel={wheel} error={cycleError} onChange={(cycle) => updateDraft({ cycle })} />
+        <CyclePainter wheel={wheel} onChange={(cycle) => updateDraft({ cycle })} />
       </Card>
 
       <WheelPreview wheel={wheel} />

@@ -21,7 +21,8 @@ import {
 } from '@/components/ui';
 import { createWheelPattern, getHoursPerPayPeriod } from '@/domain/schedule/pattern';
 import { MAX_WHEEL_COUNT, type Wheel } from '@/domain/schedule/wheel';
-import { deleteWheel, selectWheel, useWheelIdInUse, wheelsRecord } from '@/store/schedule/wheels';
+import { wheelsRecord } from '@/store/schedule/schedule';
+import { deleteWheel, selectWheel, useWheelIdInUse } from '@/store/schedule/wheels';
 
 import { CycleStrip } from '../components/cycle-strip';
 import { NoWheels } from '../components/no-wheels';
@@ -38,7 +39,7 @@ function WheelCard({ wheel, isInUse, onPress }: { wheel: Wheel; isInUse: boolean
   return (
     <Card
       variant={isInUse ? 'hero' : 'card'}
-      accessibilityLabel={`${wheel.name}, ${details}${isInUse ? ', on your calendar' : ''}`}
+      accessibilityLabel={`${wheel.name}, ${details}${isInUse ? ', in use' : ''}`}
       onPress={onPress}
     >
       <Row>
