@@ -4,3 +4,5 @@ export * from './line-chart';
 export { sampleEvenly } from './scale';
 export * from './step-chart';
 export * from './value-legend';
+export * from './use-chart-selection';
+export * from './format-axis';

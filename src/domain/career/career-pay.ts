@@ -1,4 +1,4 @@
-import { getYear, type CivilDate } from '../dates/civil-date';
+import { addYears, getYear, type CivilDate } from '../dates/civil-date';
 import { roundToWholeDollars, type Cents } from '../money/cents';
 import { resolvePremiumRates } from '../pay/hourly-rates';
 import type { Position } from '../pay/position';
@@ -6,6 +6,7 @@ import { calculateSalary, changeStep } from '../pay/salary';
 import type { Tables } from '../tables/tables-schema';
 import { getPositionOn, type Career } from './projection';
 import {
+  calculateEarnings,
   getNextRaiseDate,
   getRaiseDate,
   getRaiseFactor,
@@ -55,6 +56,12 @@ export function projectSalaryPath(career: Career, endDate: CivilDate): SalaryPat
     if (raiseDates.includes(date)) raiseFactor *= 1 + yearlyRaisePercent / 100;
     return { date, annualRate: roundToWholeDollars(getRateOn(tablePath, date) * raiseFactor) };
   });
+}
+
+/** Pay before tax over the next `yearCount` years. */
+export function projectEarnings(career: Career, yearCount: number): Cents {
+  const endDate = addYears(career.today, yearCount);
+  return calculateEarnings(projectSalaryPath(career, endDate), career.today, endDate);
 }
 
 /** Estimates recent pay by undoing the last step increase and the published base raises. */

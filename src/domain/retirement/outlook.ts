@@ -1,7 +1,7 @@
 import { estimateSalaryHistory, projectSalaryPath } from '../career/career-pay';
 import type { Career } from '../career/projection';
 import type { SalaryPath } from '../career/salary-path';
-import { addYears, type CivilDate } from '../dates/civil-date';
+import { addYears, countFullYearsBetween, type CivilDate } from '../dates/civil-date';
 import { getLaterDate } from '../dates/date-bounds';
 import { getNextPayday } from '../dates/pay-dates';
 import { roundCents, type Cents } from '../money/cents';
@@ -9,7 +9,7 @@ import type { PayInputs } from '../paycheck/paycheck';
 import { calculatePaycheckInYear } from '../paycheck/paycheck-sequence';
 import { calculateAnnuity, type Annuity, type SurvivorElection } from './annuity';
 import { checkBirthDate, checkSeparationDate, checkServiceDate, MAXIMUM_WORKING_AGE } from './date-checks';
-import { getFullEligibility, type Eligibility, type RetirementFacts } from './eligibility';
+import { getDateAtAge, getFullEligibility, type Eligibility, type RetirementFacts } from './eligibility';
 import { calculateHigh3 } from './high-3';
 import type { RetirementSettings } from './retirement-settings';
 
@@ -102,4 +102,23 @@ export function estimateAnnuity(
     },
     outlook.career.rules,
   );
+}
+
+const LAST_COMPARED_AGE = 67;
+
+/** The annuity for the retirement date, and for the birthday of each other age from the earliest immediate annuity. */
+export function listAnnuitiesByAge(outlook: RetirementOutlook): Annuity[] {
+  const { facts, career, retirementDate, fullEligibility } = outlook;
+  const getAgeOn = (date: CivilDate) => countFullYearsBetween(facts.birthDate, date);
+  const retirementAge = getAgeOn(retirementDate);
+  const mraAge = getAgeOn(getDateAtAge(facts.birthDate, 'mra', career.rules));
+  const firstAge = Math.min(retirementAge, mraAge, getAgeOn(fullEligibility.date));
+
+  const annuities: Annuity[] = [];
+  for (let age = firstAge; age <= Math.max(retirementAge, LAST_COMPARED_AGE); age++) {
+    const date = age === retirementAge ? retirementDate : addYears(facts.birthDate, age);
+    const annuity = date >= career.today ? estimateAnnuity(outlook, date) : undefined;
+    if (annuity) annuities.push(annuity);
+  }
+  return annuities;
 }

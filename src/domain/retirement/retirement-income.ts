@@ -15,7 +15,7 @@ import { FINAL_PROJECTED_AGE } from './early-retirement';
 import { FULL_RETIREMENT_AGE, getDateAtAge, type Requirement } from './eligibility';
 import { estimateAnnuity, type RetirementOutlook } from './outlook';
 import { MONTHS_PER_YEAR } from './service';
-import { projectRealTspBalance } from './tsp-projection';
+import { projectTspBalance } from './tsp-projection';
 
 /** Separation in or after the year of this birthday allows withdrawals without a penalty (26 U.S.C. 72(t)). */
 const PENALTY_FREE_SEPARATION_AGE = 55;
@@ -83,10 +83,11 @@ function getPensionIncome(
 export function projectRetirementIncome(
   outlook: RetirementOutlook,
   separationDate: CivilDate,
+  finalAge = FINAL_PROJECTED_AGE,
 ): RetirementIncome {
   const { facts, settings, career, inputs } = outlook;
   const annuity = estimateAnnuity(outlook, separationDate);
-  const tspBalance = projectRealTspBalance(outlook, separationDate);
+  const tspBalance = projectTspBalance(outlook, separationDate, true);
   const firstAge = countFullYearsBetween(facts.birthDate, separationDate);
 
   const isPenaltyFree =
@@ -102,7 +103,7 @@ export function projectRetirementIncome(
 
   const firstIncomeDate = getStartOfNextMonth(separationDate);
   const incomeByAge: MonthlyIncome[] = [];
-  for (let age = firstAge; age <= FINAL_PROJECTED_AGE; age++) {
+  for (let age = firstAge; age <= finalAge; age++) {
     const monthAfterBirthday = createCivilDate(
       getYear(facts.birthDate) + age,
       getMonth(facts.birthDate) + 1,
@@ -135,13 +136,27 @@ export function projectRetirementIncome(
   return { separationDate, annuity, tspBalance, incomeByAge, startIndex };
 }
 
-/** The birthdays at the MRA, 60 and 62 that have not passed. */
-export function listMilestoneDates({
-  facts,
-  career,
-}: RetirementOutlook): { age: Requirement['age']; date: CivilDate }[] {
-  return MILESTONE_AGES.map((age) => ({
-    age,
-    date: getDateAtAge(facts.birthDate, age, career.rules),
-  })).filter(({ date }) => date >= career.today && date >= facts.serviceDate);
+export interface RetirementMilestone {
+  age: Requirement['age'];
+  date: CivilDate;
+  annuity: Annuity | undefined;
+  tspBalance: Cents;
+  /** When the annuity starts. */
+  income: MonthlyIncome;
+}
+
+/** Retiring at the MRA, at 60 and at 62, for those birthdays that are still ahead. */
+export function listRetirementMilestones(outlook: RetirementOutlook): RetirementMilestone[] {
+  const { facts, career } = outlook;
+  return MILESTONE_AGES.flatMap((age) => {
+    const date = getDateAtAge(facts.birthDate, age, career.rules);
+    if (date < career.today || date < facts.serviceDate) return [];
+    const { annuity, tspBalance, incomeByAge, startIndex } = projectRetirementIncome(
+      outlook,
+      date,
+      FULL_RETIREMENT_AGE,
+    );
+    const income = incomeByAge[startIndex];
+    return income ? [{ age, date, annuity, tspBalance, income }] : [];
+  });
 }

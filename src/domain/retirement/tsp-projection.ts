@@ -107,13 +107,17 @@ function listYears(outlook: RetirementOutlook, depositYears: readonly TspDeposit
   });
 }
 
-/** The balance on `endDate` at the expected return, in today's dollars. */
-export function projectRealTspBalance(outlook: RetirementOutlook, endDate: CivilDate): Cents {
+/** The balance on `endDate` at the expected return. */
+export function projectTspBalance(
+  outlook: RetirementOutlook,
+  endDate: CivilDate,
+  isInTodaysDollars: boolean,
+): Cents {
   return calculateFinalBalance(
     outlook,
     listTspDeposits(outlook, endDate),
     outlook.settings.returnPercent,
-    true,
+    isInTodaysDollars,
   );
 }
 

@@ -1,0 +1,44 @@
+import type { Arithmetic } from '@/components/paycheck/explanation';
+import { Card, Column, Disclosure, Footnote, ListRow, SectionHeader } from '@/components/ui';
+import { spacing } from '@/theme';
+
+/** The arithmetic of a tool's answer, with its source. */
+export function ArithmeticDisclosure({ rows, source }: Pick<Arithmetic, 'rows' | 'source'>) {
+  return (
+    <Disclosure title="Why this result">
+      <Column gap={0}>
+        {rows.map(
+          (row) =>
+            row && (
+              <ListRow
+                key={row.label}
+                title={row.label}
+                value={row.value}
+                emphasis={row.isResult ? 'strong' : 'muted'}
+              />
+            ),
+        )}
+      </Column>
+      <Footnote icon="document-text-outline">{source}</Footnote>
+    </Disclosure>
+  );
+}
+
+/** A falsy item is one that does not apply. */
+export function Assumptions({ items }: { items: readonly (string | false | undefined)[] }) {
+  return (
+    <>
+      <SectionHeader title="What this assumes" />
+      <Card style={{ gap: spacing.sm, paddingHorizontal: spacing.md }}>
+        {items.map(
+          (item) =>
+            item && (
+              <Footnote key={item} icon="checkmark">
+                {item}
+              </Footnote>
+            ),
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { ComparisonBars } from '@/components/charts';
+import { CATEGORY_TONES } from '@/components/paycheck';
+import type { PayAmounts } from '@/domain/comparison/steady-pay';
+import type { Cents } from '@/domain/money/cents';
+
+const PARTS = [
+  { label: 'Take-home', tone: CATEGORY_TONES.earnings },
+  { label: 'Taxes', tone: CATEGORY_TONES.tax },
+  { label: 'Retirement', tone: CATEGORY_TONES.retirement },
+  { label: 'Insurance', tone: CATEGORY_TONES.insurance },
+  { label: 'Other', tone: CATEGORY_TONES.other },
+];
+
+interface PayBarsProps {
+  sides: readonly { label: string; pay: PayAmounts }[];
+  formatNet: (net: Cents) => string;
+}
+
+/** Where each side's gross pay goes, labelled with its take-home. */
+export function PayBars({ sides, formatNet }: PayBarsProps) {
+  return (
+    <ComparisonBars
+      parts={PARTS}
+      bars={sides.map(({ label, pay: { net, totals } }) => ({
+        label,
+        valueText: formatNet(net),
+        values: [net, totals.tax, totals.retirement, totals.insurance, totals.other],
+      }))}
+    />
+  );
+}
