@@ -8,8 +8,8 @@ import type { RouteDefinitions } from '../route-definition';
 
 export type DeductionRouteParams = {
   Deductions: { section?: DeductionSection } | undefined;
-  /** Without a position, the profile's own year. */
-  PayYear: ({ year?: number; extraHours?: DatedExtraHours } & Partial<Job>) | undefined;
+  /** Without a job, the profile's own year. */
+  PayYear: { year?: number; job?: Job; extraHours?: DatedExtraHours } | undefined;
 };
 
 export const deductionRoutes: RouteDefinitions<DeductionRouteParams> = {

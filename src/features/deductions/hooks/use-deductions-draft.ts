@@ -41,7 +41,7 @@ export function useDeductionsDraft() {
   const { control, formState, handleSubmit, trigger } = useForm<DeductionsFormValues>({
     defaultValues: { profile: savedInputs.profile, deductions: savedInputs.deductions },
     // The draft starts from parsed values, so its input type is the schema's output type.
-    resolver: zodResolver(z.custom<DeductionsFormValues>().pipe(deductionsFormSchema)),
+    resolver: zodResolver(z.preprocess((values: DeductionsFormValues) => values, deductionsFormSchema)),
   });
   const { field: profileField } = useController({ control, name: 'profile' });
   const { field: deductionsField } = useController({ control, name: 'deductions' });

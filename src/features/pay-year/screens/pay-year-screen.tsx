@@ -43,8 +43,7 @@ import { PaycheckSheet } from '../components/paycheck-sheet';
 /** A deep link can carry anything, so a parameter that does not parse is left out. */
 const paramsSchema = z.object({
   year: yearSchema.optional().catch(undefined),
-  position: jobSchema.shape.position.optional().catch(undefined),
-  taxLocation: jobSchema.shape.taxLocation.optional().catch(undefined),
+  job: jobSchema.optional().catch(undefined),
   extraHours: z.object({ payDate: civilDateSchema, hours: extraHoursSchema }).optional().catch(undefined),
 });
 
@@ -85,15 +84,10 @@ export function PayYearScreen() {
   const [year, setYear] = useState(initialYear);
   const [selectedPaycheck, setSelectedPaycheck] = useState<Paycheck>();
 
-  const { position = profile.position, taxLocation = profile.taxLocation, extraHours } = params;
+  const { job = profile, extraHours } = params;
   const payYear = useMemo(
-    () =>
-      calculatePayYear(
-        { ...inputs, profile: applyJob(inputs.profile, { position, taxLocation }) },
-        year,
-        extraHours,
-      ),
-    [inputs, position, taxLocation, year, extraHours],
+    () => calculatePayYear({ ...inputs, profile: applyJob(inputs.profile, job) }, year, extraHours),
+    [inputs, job, year, extraHours],
   );
   const { paychecks } = payYear;
   const years = [...new Set([inputs.tables.year, getYear(nextPayDate), initialYear])].sort();
@@ -139,7 +133,7 @@ export function PayYearScreen() {
         ))}
       </ListGroup>
       <Footnote>
-        For a {formatGradeAndStep(position)} with today’s deductions all year. Extra hours count in one
+        For a {formatGradeAndStep(job.position)} with today’s deductions all year. Extra hours count in one
         paycheck only.
       </Footnote>
       <PaycheckSheet paycheck={selectedPaycheck} onClose={() => setSelectedPaycheck(undefined)} />
