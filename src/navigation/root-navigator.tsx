@@ -11,25 +11,27 @@ const Stack = createNativeStackNavigator();
 
 export function RootNavigator() {
   const hasProfile = useHasProfile();
+  const routes = Object.entries(stackRoutes).filter(([, route]) => hasProfile || route.isOpenWithoutProfile);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       {hasProfile ? (
-        <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(stackRoutes).map(([name, { getScreen, isPremium }]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              getComponent={getScreen}
-              layout={
-                isPremium ? ({ children }) => <PremiumGate isTab={false}>{children}</PremiumGate> : undefined
-              }
-            />
-          ))}
-        </>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
       ) : (
         <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
       )}
+      {/* A change of the key closes every open screen of the group. */}
+      <Stack.Group navigationKey={String(hasProfile)}>
+        {routes.map(([name, { getScreen, isPremium }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getScreen}
+            layout={
+              isPremium ? ({ children }) => <PremiumGate isTab={false}>{children}</PremiumGate> : undefined
+            }
+          />
+        ))}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -8,6 +8,8 @@ export interface RouteDefinition {
   /** The path of the screen's deep link. A screen without one cannot be opened by a link. */
   path?: string;
   isPremium?: boolean;
+  /** Also reachable from onboarding. */
+  isOpenWithoutProfile?: boolean;
 }
 
 export interface TabDefinition extends RouteDefinition {

@@ -9,18 +9,23 @@ import { startClock } from '@/store/clock';
 import { createPersistence } from '@/store/persistence/persistence';
 import { PersistenceContext } from '@/store/persistence/persistence-context';
 import { allRecords } from '@/store/records';
+import { loadTables } from '@/store/tables/active-tables';
 import { fontAssets } from '@/theme/fonts';
 
-/** Keeps the splash screen up until the fonts and the stored records have loaded. */
+/** Keeps the splash screen up until the fonts, the stored records and the tables have loaded. */
 export function StartupProvider({ children }: { children: ReactNode }) {
-  const { storage, clock } = useServices();
+  const { storage, clock, baseTables } = useServices();
   const [persistence] = useState(() => createPersistence(storage, allRecords));
   const areRecordsLoaded = useStore(persistence.stateStore, (state) => state.isLoaded);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isReady = areRecordsLoaded && (areFontsLoaded || fontError !== null);
+  const [areTablesLoaded, setAreTablesLoaded] = useState(false);
+  const isReady = areRecordsLoaded && areTablesLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => startClock(clock), [clock]);
   useEffect(() => persistence.start(), [persistence]);
+  useEffect(() => {
+    void loadTables(storage, baseTables).then(() => setAreTablesLoaded(true));
+  }, [storage, baseTables]);
 
   // Timers stop in the background, so a scheduled write must not wait for one.
   useEffect(() => {

@@ -18,7 +18,7 @@ export type ColorName =
   | `${Tone}Tint`
   | `${Tone}Fill`;
 
-export type Palette = Record<ColorName, string>;
+export type Palette = Record<ColorName, `#${string}`>;
 
 export const BRAND_COLORS = { blue: '#2D6AF4', green: '#35D779', white: '#FFFFFF' } as const;
 
@@ -27,7 +27,7 @@ const sharedColors = {
   onPrimary: BRAND_COLORS.white,
   primaryOverlay: '#FFFFFF29',
   scrim: '#000000',
-};
+} as const;
 
 export const darkPalette: Palette = {
   ...sharedColors,

@@ -13,7 +13,11 @@ interface TaxLocationProps {
   onChange: (location: TaxLocation) => void;
 }
 
-export function TaxLocationSheet({ isOpen, onClose, ...editorProps }: TaxLocationProps & { isOpen: boolean; onClose: () => void }) {
+export function TaxLocationSheet({
+  isOpen,
+  onClose,
+  ...editorProps
+}: TaxLocationProps & { isOpen: boolean; onClose: () => void }) {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="State and local tax">
       <TaxLocationEditor {...editorProps} />
@@ -22,7 +26,10 @@ export function TaxLocationSheet({ isOpen, onClose, ...editorProps }: TaxLocatio
   );
 }
 
-export function TaxLocationField({ style, ...editorProps }: TaxLocationProps & { style?: StyleProp<ViewStyle> }) {
+export function TaxLocationField({
+  style,
+  ...editorProps
+}: TaxLocationProps & { style?: StyleProp<ViewStyle> }) {
   const tables = useTables();
   const [isOpen, setIsOpen] = useState(false);
   const stateName = getStateName(tables, editorProps.value.homeStateCode);

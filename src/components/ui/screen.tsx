@@ -9,6 +9,7 @@ import { contentColumn, createStyles, spacing } from '@/theme';
 
 import { Row } from './layout';
 import { StackHeader, TabHeader } from './screen-header';
+import { StorageNotice } from './storage-notice';
 import { Text } from './text';
 
 /** The scroll offset at which a hero card's figure has left the screen. */
@@ -30,6 +31,7 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** A change of this key scrolls back to the top. */
   scrollKey?: string | number;
+  hidesStorageNotice?: boolean;
   children: ReactNode;
 }
 
@@ -42,6 +44,7 @@ export function Screen({
   summary,
   isScrollable = true,
   scrollKey,
+  hidesStorageNotice,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -66,6 +69,7 @@ export function Screen({
     >
       <View style={[styles.column, styles.header]}>
         {header ?? <Header title={title} actions={actions} />}
+        {!hidesStorageNotice && <StorageNotice />}
         {toolbar}
       </View>
       <View style={styles.body}>

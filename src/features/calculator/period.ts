@@ -29,6 +29,11 @@ export function getPeriodSplit({ paycheck, payYear }: Calculation, period: Perio
   return {
     gross: scale(payYear.gross),
     net: scale(payYear.net),
-    totals: { tax: scale(tax), retirement: scale(retirement), insurance: scale(insurance), other: scale(other) },
+    totals: {
+      tax: scale(tax),
+      retirement: scale(retirement),
+      insurance: scale(insurance),
+      other: scale(other),
+    },
   };
 }

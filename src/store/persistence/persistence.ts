@@ -98,6 +98,9 @@ export function createPersistence(storage: KeyValueStorage, records: readonly An
     records,
     flush,
 
+    /** The records whose value in memory is the user's data, and not a default standing in for unreadable data. */
+    listLoadedRecords: () => records.filter((record) => !hasLoadProblem(record)),
+
     /** Loads every record, then saves changes. Returns the stop function. */
     start(): () => void {
       const unsubscribeFunctions = records.map((record) => record.subscribe(() => markUnsaved(record)));

@@ -3,7 +3,15 @@ import { useState } from 'react';
 
 import { formatTableYears } from '@/components/pay-summary/table-years';
 import { formatPosition } from '@/components/position/position-texts';
-import { Button, Footnote, ListGroup, ListRow, SectionHeader, SegmentedControl, showToast } from '@/components/ui';
+import {
+  Button,
+  Footnote,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  SegmentedControl,
+  showToast,
+} from '@/components/ui';
 import { playSuccessHaptic } from '@/services/haptics';
 import { savePosition } from '@/store/positions';
 
@@ -25,7 +33,12 @@ export function CalculatorLinks({ calculation }: { calculation: Calculation }) {
 
   return (
     <>
-      <Button variant="secondary" icon="bookmark-outline" label="Save as position" onPress={() => setIsNaming(true)} />
+      <Button
+        variant="secondary"
+        icon="bookmark-outline"
+        label="Save as position"
+        onPress={() => setIsNaming(true)}
+      />
       <ListGroup>
         <ListRow
           icon="bar-chart-outline"

@@ -19,7 +19,9 @@ export function summarizeExtraHours(hours: ExtraHours): string {
   const usedNames = FIELD_NAMES.filter((name) => hours[name] > 0);
   const [firstName] = usedNames;
   if (!firstName) return 'None';
-  return usedNames.length === 1 ? `${formatNumber(hours[firstName])} ${firstName}` : `${usedNames.length} kinds`;
+  return usedNames.length === 1
+    ? `${formatNumber(hours[firstName])} ${firstName}`
+    : `${usedNames.length} kinds`;
 }
 
 /** The message for `hours` after an edit of `editedName`, which can also invalidate the night hours. */
@@ -67,7 +69,10 @@ export function ExtraHoursSheet({ isOpen, onClose, calculation: { job, paycheck 
           />
         ))}
       </Row>
-      <OvertimeRuleSwitches position={job.position} onChange={(position) => updateTrial({ job: { ...job, position } })} />
+      <OvertimeRuleSwitches
+        position={job.position}
+        onChange={(position) => updateTrial({ job: { ...job, position } })}
+      />
       <Button label="Done" onPress={onClose} />
       {hasExtraHours(hours) && (
         <Button

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { formatDollars, formatDollarsChange, formatMoney, formatPercent } from '@/components/format';
-import { explainLine, explainLineTotal, explainSalary, LineRow, type Explanation, type SalaryPart } from '@/components/paycheck';
+import {
+  explainLine,
+  explainLineTotal,
+  explainSalary,
+  LineRow,
+  type Explanation,
+  type SalaryPart,
+} from '@/components/paycheck';
 import { Button, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import type { Salary } from '@/domain/pay/salary';
 
@@ -49,7 +56,11 @@ export function PayBreakdown({ calculation, period, onExplain }: PayBreakdownPro
     <>
       <SectionHeader title="Earnings" />
       <ListGroup>
-        <ListRow title="Base pay" value={formatDollars(salary.tableRate.baseRate)} onPress={explainPart('base')} />
+        <ListRow
+          title="Base pay"
+          value={formatDollars(salary.tableRate.baseRate)}
+          onPress={explainPart('base')}
+        />
         <ListRow
           title="Locality"
           titleNote={formatPercent(salary.locality.percent)}

@@ -58,7 +58,12 @@ export function SavedPositionCard({ savedPosition, onLoad, onOpenMenu }: SavedPo
             </Text>
           </Column>
         </Touchable>
-        <IconButton icon="ellipsis-horizontal" size={20} accessibilityLabel={`Options for ${label}`} onPress={onOpenMenu} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          size={20}
+          accessibilityLabel={`Options for ${label}`}
+          onPress={onOpenMenu}
+        />
       </Row>
     </Card>
   );

@@ -25,7 +25,12 @@ export function TakeHomeCard({ calculation, period, onChangePeriod }: TakeHomeCa
       <CardHeader
         title="Take-home"
         trailing={
-          <SegmentedControl accessibilityLabel="Period" options={PERIOD_OPTIONS} value={period} onChange={onChangePeriod} />
+          <SegmentedControl
+            accessibilityLabel="Period"
+            options={PERIOD_OPTIONS}
+            value={period}
+            onChange={onChangePeriod}
+          />
         }
       />
       <Column gap={0} style={{ marginTop: -6 }}>

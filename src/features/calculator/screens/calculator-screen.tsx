@@ -34,10 +34,17 @@ export function CalculatorScreen() {
   return (
     <Screen
       title="Calculator"
-      summary={{ label: PERIOD_TEXTS[period].takeHome, value: formatMoney(getPeriodSplit(calculation, period).net) }}
+      summary={{
+        label: PERIOD_TEXTS[period].takeHome,
+        value: formatMoney(getPeriodSplit(calculation, period).net),
+      }}
       actions={
         <>
-          <IconButton icon="bookmark-outline" accessibilityLabel="Saved positions" onPress={() => navigation.navigate('Positions')} />
+          <IconButton
+            icon="bookmark-outline"
+            accessibilityLabel="Saved positions"
+            onPress={() => navigation.navigate('Positions')}
+          />
           <IconButton
             icon="share-outline"
             accessibilityLabel="Share a pay summary"
@@ -47,7 +54,11 @@ export function CalculatorScreen() {
       }
     >
       <TakeHomeCard calculation={calculation} period={period} onChangePeriod={setPeriod} />
-      <PositionEditor value={job} payTable={payTable} onChange={(changedJob) => updateTrial({ job: changedJob })}>
+      <PositionEditor
+        value={job}
+        payTable={payTable}
+        onChange={(changedJob) => updateTrial({ job: changedJob })}
+      >
         {(fieldStyle) => (
           <SelectButton
             label="Extra hours"
@@ -64,10 +75,18 @@ export function CalculatorScreen() {
           action={{ label: 'Back to my position', onPress: () => updateTrial({ job: undefined }) }}
         />
       )}
-      <PaycheckNotices job={job} paycheck={paycheck} onChangeTaxLocation={(taxLocation) => updateTrial({ job: { ...job, taxLocation } })} />
+      <PaycheckNotices
+        job={job}
+        paycheck={paycheck}
+        onChangeTaxLocation={(taxLocation) => updateTrial({ job: { ...job, taxLocation } })}
+      />
       <PayBreakdown calculation={calculation} period={period} onExplain={setExplanation} />
       <CalculatorLinks calculation={calculation} />
-      <ExtraHoursSheet isOpen={isEditingHours} onClose={() => setIsEditingHours(false)} calculation={calculation} />
+      <ExtraHoursSheet
+        isOpen={isEditingHours}
+        onClose={() => setIsEditingHours(false)}
+        calculation={calculation}
+      />
       <ExplanationSheet
         explanation={explanation}
         onClose={() => setExplanation(undefined)}

@@ -45,7 +45,12 @@ export function PayTableScreen() {
 
   function renderText(text: string, color: ColorName, isBold = true) {
     return (
-      <Text variant="caption" weight={isBold ? 'semibold' : 'regular'} color={color} maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
+      <Text
+        variant="caption"
+        weight={isBold ? 'semibold' : 'regular'}
+        color={color}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      >
         {text}
       </Text>
     );
@@ -62,7 +67,11 @@ export function PayTableScreen() {
         onPress={() => loadCell(grade, step)}
         style={[styles.cell, { width: cellWidth }, isSelected && styles.selectedCell]}
       >
-        {renderText(amountText + (mark?.symbol ?? ''), isSelected ? 'onPrimary' : (mark?.tone ?? 'text'), isSelected)}
+        {renderText(
+          amountText + (mark?.symbol ?? ''),
+          isSelected ? 'onPrimary' : (mark?.tone ?? 'text'),
+          isSelected,
+        )}
       </Touchable>
     );
   }
@@ -75,12 +84,17 @@ export function PayTableScreen() {
           Includes {formatPercent(scale.locality.percent)} locality pay. Tap a salary to see its paycheck.
         </Text>
       </Column>
-      {usedMarks.length > 0 && <Legend items={usedMarks.map(({ symbol, label, tone }) => ({ label: `${symbol} ${label}`, tone }))} />}
+      {usedMarks.length > 0 && (
+        <Legend items={usedMarks.map(({ symbol, label, tone }) => ({ label: `${symbol} ${label}`, tone }))} />
+      )}
       <Card style={styles.table}>
         <View aria-hidden style={styles.gradeColumn}>
           <View style={styles.cell} />
           {grid.map((_, gradeIndex) => (
-            <View key={gradeIndex} style={[styles.cell, styles.gradeCell, gradeIndex % 2 === 0 && styles.stripe]}>
+            <View
+              key={gradeIndex}
+              style={[styles.cell, styles.gradeCell, gradeIndex % 2 === 0 && styles.stripe]}
+            >
               {renderText(`GS-${gradeIndex + 1}`, gradeIndex + 1 === position.grade ? 'accent' : 'textMuted')}
             </View>
           ))}
@@ -88,13 +102,18 @@ export function PayTableScreen() {
         <ScrollView
           ref={scrollRef}
           horizontal
-          onContentSizeChange={() => scrollRef.current?.scrollTo({ x: Math.max(0, position.step - 2) * cellWidth, animated: false })}
+          onContentSizeChange={() =>
+            scrollRef.current?.scrollTo({ x: Math.max(0, position.step - 2) * cellWidth, animated: false })
+          }
         >
           <View>
             <Row gap={0} aria-hidden>
               {grid[0]?.map((_, stepIndex) => (
                 <View key={stepIndex} style={[styles.cell, { width: cellWidth }]}>
-                  {renderText(`Step ${stepIndex + 1}`, stepIndex + 1 === position.step ? 'accent' : 'textMuted')}
+                  {renderText(
+                    `Step ${stepIndex + 1}`,
+                    stepIndex + 1 === position.step ? 'accent' : 'textMuted',
+                  )}
                 </View>
               ))}
             </Row>

@@ -30,7 +30,10 @@ export function PositionsScreen() {
   function makeCurrent(savedPosition: SavedPosition) {
     profileRecord.setValue(applyJob(profile, savedPosition));
     updateTrial({ job: undefined });
-    showToast('Your profile now uses this position', { label: 'Undo', onPress: () => profileRecord.setValue(profile) });
+    showToast('Your profile now uses this position', {
+      label: 'Undo',
+      onPress: () => profileRecord.setValue(profile),
+    });
   }
 
   function removePosition(savedPosition: SavedPosition) {
@@ -39,7 +42,12 @@ export function PositionsScreen() {
 
   const menuItems = [
     { icon: 'calculator-outline', tone: 'accent', title: 'Open in the Calculator', runAction: loadPosition },
-    { icon: 'person-outline', tone: 'success', title: 'Make this my current position', runAction: makeCurrent },
+    {
+      icon: 'person-outline',
+      tone: 'success',
+      title: 'Make this my current position',
+      runAction: makeCurrent,
+    },
     { icon: 'pencil-outline', tone: 'accent', title: 'Rename', runAction: setRenamedPosition },
     { icon: 'trash-outline', tone: 'danger', title: 'Delete', runAction: removePosition },
   ] as const;
@@ -52,7 +60,11 @@ export function PositionsScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         renderItem={({ item }) => (
-          <SavedPositionCard savedPosition={item} onLoad={() => loadPosition(item)} onOpenMenu={() => setMenuPosition(item)} />
+          <SavedPositionCard
+            savedPosition={item}
+            onLoad={() => loadPosition(item)}
+            onOpenMenu={() => setMenuPosition(item)}
+          />
         )}
         ListEmptyComponent={
           <EmptyState
@@ -63,7 +75,11 @@ export function PositionsScreen() {
           />
         }
       />
-      <Sheet isOpen={menuPosition !== undefined} onClose={() => setMenuPosition(undefined)} title={menuPosition?.label ?? ''}>
+      <Sheet
+        isOpen={menuPosition !== undefined}
+        onClose={() => setMenuPosition(undefined)}
+        title={menuPosition?.label ?? ''}
+      >
         <ListGroup variant="inset">
           {menuItems.map(({ runAction, ...row }) => (
             <ListRow

@@ -8,7 +8,18 @@ import {
   LastStepDateField,
   ServiceDateField,
 } from '@/components/position/profile-date-fields';
-import { Button, Card, Notice, Row, Screen, SectionHeader, showToast, Text, UnsavedChangesGuard, useFieldErrors } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Notice,
+  Row,
+  Screen,
+  SectionHeader,
+  showToast,
+  Text,
+  UnsavedChangesGuard,
+  useFieldErrors,
+} from '@/components/ui';
 import { getNextPayday } from '@/domain/dates/pay-dates';
 import { calculatePaycheckInYear } from '@/domain/paycheck/paycheck-sequence';
 import { applyJob, type Job, type Profile } from '@/domain/profile/profile';
@@ -23,14 +34,19 @@ export function ProfileScreen() {
   const [isSaved, setIsSaved] = useState(false);
   const { hasErrors, trackField } = useFieldErrors();
   const paycheck = useMemo(
-    () => calculatePaycheckInYear({ tables, profile: draft, deductions }, getNextPayday(today, draft.payrollProvider)),
+    () =>
+      calculatePaycheckInYear(
+        { tables, profile: draft, deductions },
+        getNextPayday(today, draft.payrollProvider),
+      ),
     [tables, draft, deductions, today],
   );
 
   const updateDraft = (changes: Partial<Profile>) => setDraft({ ...draft, ...changes });
 
   /** The step date stays in its field, where the user can see and correct it. */
-  const changeJob = (job: Job) => setDraft({ ...applyJob(draft, job), lastStepIncreaseDate: draft.lastStepIncreaseDate });
+  const changeJob = (job: Job) =>
+    setDraft({ ...applyJob(draft, job), lastStepIncreaseDate: draft.lastStepIncreaseDate });
 
   function saveProfile() {
     if (hasErrors) return showToast('Fix the highlighted date first');
@@ -63,14 +79,28 @@ export function ProfileScreen() {
       {isStepDateStale && (
         <Notice tone="warning" message="If this is a promotion or a step increase, update its date below." />
       )}
-      <PayrollProviderField value={draft.payrollProvider} onChange={(payrollProvider) => updateDraft({ payrollProvider })} />
+      <PayrollProviderField
+        value={draft.payrollProvider}
+        onChange={(payrollProvider) => updateDraft({ payrollProvider })}
+      />
       <SectionHeader title="Dates, all optional" />
       <Card>
-        <LastStepDateField profile={draft} onChange={updateDraft} onErrorChange={trackField('lastStepIncreaseDate')} />
-        <ServiceDateField profile={draft} onChange={updateDraft} onErrorChange={trackField('serviceComputationDate')} />
+        <LastStepDateField
+          profile={draft}
+          onChange={updateDraft}
+          onErrorChange={trackField('lastStepIncreaseDate')}
+        />
+        <ServiceDateField
+          profile={draft}
+          onChange={updateDraft}
+          onErrorChange={trackField('serviceComputationDate')}
+        />
         <BirthDateField profile={draft} onChange={updateDraft} onErrorChange={trackField('birthDate')} />
       </Card>
-      <UnsavedChangesGuard hasUnsavedChanges={hasErrors || JSON.stringify(draft) !== JSON.stringify(profile)} isSaved={isSaved} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasErrors || JSON.stringify(draft) !== JSON.stringify(profile)}
+        isSaved={isSaved}
+      />
     </Screen>
   );
 }
