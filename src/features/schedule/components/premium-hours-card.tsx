@@ -47,7 +47,14 @@ export function PremiumHoursCard({ calendar }: { calendar: WorkCalendar }) {
           onPress={() =>
             navigation.navigate('Tabs', {
               screen: 'Calculator',
-              params: { extraHours: hours, periodStartDate: period.startDate },
+              params: {
+                premiumHours: {
+                  nightHours: hours.night,
+                  sundayHours: hours.sunday,
+                  holidayHours: hours.holiday,
+                  periodStartDate: period.startDate,
+                },
+              },
             })
           }
         />

@@ -85,3 +85,12 @@ test('a pasted cycle of 57 days is refused and its text is kept', async () => {
   expect(screen.getByText('That is 57 days. A cycle can be at most 56 days.')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('D'.repeat(57))).toBeOnTheScreen();
 });
+
+test('one tap sends the pay period’s premium hours to the Calculator', async () => {
+  await openSchedule({ entries: createWheelEntries(1) });
+  await press('Next pay period');
+  await press('Send to Calculator');
+
+  // October 18 to 31 has seven 12-hour night shifts, limited to the basic 80 hours.
+  expect(await screen.findByDisplayValue('80')).toBeOnTheScreen();
+});
