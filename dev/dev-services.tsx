@@ -10,7 +10,7 @@ import { createDeviceServices } from '@/services/services.device';
 import type { KeyValueStorage } from '@/services/storage';
 import { createHttpTableSource } from '@/services/table-source.http';
 
-import { DEFAULT_TABLE_SERVER_PORT } from '../server/port';
+import { TABLE_SERVER_PORT } from '../server/port';
 import { BrowserDatePicker } from './browser/date-picker';
 import { browserDocumentService } from './browser/documents';
 import { browserSharingService } from './browser/sharing';
@@ -33,7 +33,7 @@ function createDevStorage(settings: DevSettingsStore): KeyValueStorage {
 /** The table server runs on the computer that serves the bundle. */
 function getDefaultTablesUrl(): string {
   const hostName = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-  return process.env.EXPO_PUBLIC_TABLES_URL ?? `http://${hostName}:${DEFAULT_TABLE_SERVER_PORT}`;
+  return process.env.EXPO_PUBLIC_TABLES_URL ?? `http://${hostName}:${TABLE_SERVER_PORT}`;
 }
 
 /** The device's services, with stand-ins for what the browser or Expo Go lacks. */

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { CivilDate } from '@/domain/dates/civil-date';
-import type { Tables } from '@/domain/tables/tables-schema';
 import { NO_ENTITLEMENT, type Entitlement } from '@/services/billing';
 
 export type PurchaseOutcome = 'success' | 'pending' | 'cancelled' | 'refused';
@@ -12,8 +11,6 @@ export interface DevSettings {
   date?: CivilDate;
   /** Replaces the address of the local table server; null disables the table refresh. */
   tablesUrl?: string | null;
-  /** Replaces the bundled tables, to start from those of an earlier release. */
-  baseTables?: Tables;
   isOffline: boolean;
   /** The subscription as the fake store knows it. */
   storeEntitlement: Entitlement;

@@ -1,1 +1,1 @@
-export const DEFAULT_TABLE_SERVER_PORT = 8787;
+export const TABLE_SERVER_PORT = 8787;

@@ -23,3 +23,9 @@ export async function enterText(page: Page, name: string | RegExp, text: string)
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
+
+/** Presses the control that opens the file picker, and picks a file with these bytes. */
+export async function chooseFile(page: Page, controlName: string | RegExp, buffer: Buffer): Promise<void> {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, controlName)]);
+  await fileChooser.setFiles({ name: 'file', mimeType: 'application/octet-stream', buffer });
+}

@@ -14,7 +14,7 @@ import { fontAssets } from '@/theme/fonts';
 
 /** Keeps the splash screen up until the fonts, the stored records and the tables have loaded. */
 export function StartupProvider({ children }: { children: ReactNode }) {
-  const { storage, clock, baseTables } = useServices();
+  const { storage, clock } = useServices();
   const [persistence] = useState(() => createPersistence(storage, allRecords));
   const areRecordsLoaded = useStore(persistence.stateStore, (state) => state.isLoaded);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
@@ -24,8 +24,8 @@ export function StartupProvider({ children }: { children: ReactNode }) {
   useEffect(() => startClock(clock), [clock]);
   useEffect(() => persistence.start(), [persistence]);
   useEffect(() => {
-    void loadTables(storage, baseTables).then(() => setAreTablesLoaded(true));
-  }, [storage, baseTables]);
+    void loadTables(storage).then(() => setAreTablesLoaded(true));
+  }, [storage]);
 
   // Timers stop in the background, so a scheduled write must not wait for one.
   useEffect(() => {

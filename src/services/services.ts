@@ -1,7 +1,5 @@
 import { createContext, useContext, type ComponentType } from 'react';
 
-import type { Tables } from '@/domain/tables/tables-schema';
-
 import type { BillingService } from './billing';
 import type { CalendarService } from './calendar';
 import type { Clock } from './clock';
@@ -16,8 +14,6 @@ import type { WidgetService } from './widget/widget';
 
 /** Everything that the app needs from outside. An entry point passes it to `registerApp`. */
 export interface Services {
-  /** Replaces the bundled tables. */
-  baseTables?: Tables;
   billing: BillingService;
   calendar: CalendarService;
   clock: Clock;

@@ -1,4 +1,5 @@
 import { formatMoney } from '@/components/format';
+import { CATEGORY_TONES } from '@/components/paycheck';
 import { Legend, StackedBar } from '@/components/ui';
 import type { Paycheck } from '@/domain/paycheck/paycheck';
 
@@ -15,10 +16,10 @@ export function PaySplitBar({
   const segments = (
     [
       { label: 'Take-home', value: net, tone: 'success' },
-      { label: 'Taxes', value: totals.tax, tone: 'warning' },
-      { label: 'Retirement', value: totals.retirement, tone: 'accent' },
-      { label: 'Insurance', value: totals.insurance, tone: 'violet' },
-      { label: 'Other', value: totals.other, tone: 'neutral' },
+      { label: 'Taxes', value: totals.tax, tone: CATEGORY_TONES.tax },
+      { label: 'Retirement', value: totals.retirement, tone: CATEGORY_TONES.retirement },
+      { label: 'Insurance', value: totals.insurance, tone: CATEGORY_TONES.insurance },
+      { label: 'Other', value: totals.other, tone: CATEGORY_TONES.other },
     ] as const
   ).filter((segment) => segment.value > 0);
   const takeHomeLabel = `You keep ${Math.round((100 * net) / gross)}%`;

@@ -1,9 +1,7 @@
-import { formatRate } from '@/components/format';
 import type { SelectOption } from '@/components/ui';
 import type { PayrollProvider } from '@/domain/dates/pay-dates';
 import { getLocality } from '@/domain/pay/locality';
 import type { Position } from '@/domain/pay/position';
-import type { RetirementPlan } from '@/domain/tables/common-schemas';
 import { REST_OF_US_CODE, type Locality, type PayTable } from '@/domain/tables/pay-table-schema';
 
 /** "GS-12 step 4" */
@@ -36,23 +34,3 @@ export const PAYROLL_PROVIDER_OPTIONS: readonly SelectOption<PayrollProvider>[] 
   { value: 'ibc_friday', label: 'Interior Business Center, Friday', description: 'Pay groups 2 and 3' },
   { value: 'gsa', label: 'GSA, Friday', description: 'GSA and the agencies it serves' },
 ];
-
-export function listRetirementPlanOptions(
-  rates: Record<RetirementPlan, number>,
-): SelectOption<RetirementPlan>[] {
-  return [
-    {
-      value: 'FERS_FRAE',
-      label: 'Hired 2014 or later',
-      description: 'FERS-FRAE',
-      detail: formatRate(rates.FERS_FRAE),
-    },
-    {
-      value: 'FERS_RAE',
-      label: 'Hired in 2013',
-      description: 'FERS-RAE',
-      detail: formatRate(rates.FERS_RAE),
-    },
-    { value: 'FERS', label: 'Hired before 2013', description: 'FERS', detail: formatRate(rates.FERS) },
-  ];
-}

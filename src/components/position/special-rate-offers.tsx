@@ -1,4 +1,5 @@
 import { formatDollars } from '@/components/format';
+import { getSpecialRateName } from '@/components/paycheck';
 import { IconTile, ListGroup, ListRow, SectionHeader, SwitchRow } from '@/components/ui';
 import type { Position } from '@/domain/pay/position';
 import { listSpecialRateOffers, type SpecialRateOffer } from '@/domain/pay/salary';
@@ -37,9 +38,9 @@ export function SpecialRateOffers({ payTable, position, onChange }: SpecialRateO
       />
       <ListGroup variant="inset">
         {offers.map((offer) => {
-          const { title, tableNo, isTableNoOfficial } = offer.table;
+          const { tableNo } = offer.table;
           const texts = {
-            title: isTableNoOfficial ? `${title}, table ${tableNo}` : title,
+            title: getSpecialRateName(offer.table),
             subtitle: describeOffer(offer, payTable),
           };
           return offer.conditions.length === 0 ? (

@@ -28,15 +28,15 @@ export function getTables(): Tables {
   return useActiveTablesStore.getState().tables;
 }
 
-async function readNewerTables(storage: KeyValueStorage, baseTables: Tables): Promise<Tables | undefined> {
+async function readNewerTables(storage: KeyValueStorage): Promise<Tables | undefined> {
   try {
     const text = await storage.getItem(STORED_TABLES_KEY);
     if (text === null) return undefined;
     const { validatedBy, tables }: StoredTables = JSON.parse(text);
     if (tables.schemaVersion !== TABLES_SCHEMA_VERSION) return undefined;
-    if (compareTableVersions(tables.version, baseTables.version) <= 0) return undefined;
+    if (compareTableVersions(tables.version, bundledTables.version) <= 0) return undefined;
     // Validation is too slow for every launch, so it repeats only when another release did it.
-    return validatedBy === baseTables.version ? tables : tablesSchema.parse(tables);
+    return validatedBy === bundledTables.version ? tables : tablesSchema.parse(tables);
   } catch {
     // The stored tables are a cache: the next check downloads them again.
     return undefined;
@@ -44,8 +44,8 @@ async function readNewerTables(storage: KeyValueStorage, baseTables: Tables): Pr
 }
 
 /** Activates the newer of the bundled and the stored tables. */
-export async function loadTables(storage: KeyValueStorage, baseTables = bundledTables): Promise<void> {
-  useActiveTablesStore.setState({ tables: (await readNewerTables(storage, baseTables)) ?? baseTables });
+export async function loadTables(storage: KeyValueStorage): Promise<void> {
+  useActiveTablesStore.setState({ tables: (await readNewerTables(storage)) ?? bundledTables });
 }
 
 /** Stores `tables` as one value and then activates them. When the write rejects, nothing changes. */

@@ -1,34 +1,38 @@
+import { formatRate } from '@/components/format';
+import { FILING_STATUS_LABELS, RETIREMENT_PLAN_LABELS } from '@/components/paycheck';
 import { PayrollProviderField } from '@/components/position/payroll-provider-field';
-import { listRetirementPlanOptions } from '@/components/position/position-texts';
-import { Footnote, OptionList, SectionHeader, SegmentedControl } from '@/components/ui';
+import { Footnote, OptionList, SectionHeader } from '@/components/ui';
 import { getYear } from '@/domain/dates/civil-date';
 import { DEFAULT_DEDUCTIONS } from '@/domain/profile/deductions';
+import { filingStatusSchema, retirementPlanSchema } from '@/domain/tables/common-schemas';
 import { getFederalRules } from '@/domain/tables/selectors';
 import { useToday } from '@/store/clock';
 import { useTables } from '@/store/tables/active-tables';
 
 import type { OnboardingStepProps } from '../onboarding-form';
 
-const FILING_STATUS_OPTIONS = [
-  { value: 'single', label: 'Single' },
-  { value: 'married_joint', label: 'Married, joint' },
-  { value: 'head_household', label: 'Head of household' },
-] as const;
+const FILING_STATUS_OPTIONS = filingStatusSchema.options.map((value) => ({
+  value,
+  label: FILING_STATUS_LABELS[value],
+}));
 
 export function WithholdingStep({ draft, onChange }: OnboardingStepProps) {
   const rules = getFederalRules(useTables(), getYear(useToday()));
   return (
     <>
       <SectionHeader title="Filing status on your W-4" />
-      <SegmentedControl
-        accessibilityLabel="Filing status"
+      <OptionList
         options={FILING_STATUS_OPTIONS}
         value={draft.filingStatus}
         onChange={(filingStatus) => onChange({ filingStatus })}
       />
       <SectionHeader title="Pension (Federal Employees Retirement System)" />
       <OptionList
-        options={listRetirementPlanOptions(rules.fers.regular)}
+        options={retirementPlanSchema.options.map((plan) => ({
+          value: plan,
+          label: RETIREMENT_PLAN_LABELS[plan].hired,
+          detail: `${RETIREMENT_PLAN_LABELS[plan].name} · ${formatRate(rules.fersContribution.regular[plan])}`,
+        }))}
         value={draft.retirementPlan}
         onChange={(retirementPlan) => onChange({ retirementPlan })}
       />

@@ -9,7 +9,7 @@ import { useServices } from '@/services/services';
 import { SummaryCard } from '../components/summary-card';
 
 export function ShareSummaryScreen() {
-  const { paycheck } = useRoute<RouteProp<ReactNavigation.RootParamList, 'ShareSummary'>>().params;
+  const { paycheck } = useRoute<RouteProp<Pick<ReactNavigation.RootParamList, 'ShareSummary'>>>().params;
   const { sharing } = useServices();
   const cardRef = useRef<View>(null);
   const [showsDeductions, setShowsDeductions] = useState(true);

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 
+import { showToast } from '@/components/ui';
 import type { Entitlement, Plan } from '@/services/billing';
+import { playSuccessHaptic } from '@/services/haptics';
 import { useServices } from '@/services/services';
 import { getPremiumStatus, saveEntitlement } from '@/store/entitlement';
 
@@ -29,8 +31,11 @@ export function usePurchase() {
 
   function saveIfActive(entitlement: Entitlement): boolean {
     const isActive = getPremiumStatus(entitlement, clock.getNow().getTime()) === 'active';
-    if (isActive) saveEntitlement(entitlement);
-    return isActive;
+    if (!isActive) return false;
+    saveEntitlement(entitlement);
+    playSuccessHaptic();
+    showToast(entitlement.trial ? 'Premium is on. Enjoy your free trial.' : 'Premium is on');
+    return true;
   }
 
   return {
