@@ -98,14 +98,12 @@ testPublishedCases('federal/retirement.json', {
   severance_age_factor: (input: Age) => ({ age_factor: getSeveranceAgeFactor(getAgeMonths(input)) }),
 
   lump_sum_leave: (input: { annual_leave_hours: number; hourly_rate: number }) => {
-    const hourlyRate = dollarsToCents(input.hourly_rate);
-    const { grossAmount } = calculateLumpSum({
-      annualLeaveHours: input.annual_leave_hours,
-      separationDate: '2026-06-30',
-      pattern: createPattern(DEFAULT_SCHEDULE, []),
-      hourlyRate,
-      raisedHourlyRate: hourlyRate,
-    });
+    const rates = [{ startDate: '2026-07-01', hourlyRate: dollarsToCents(input.hourly_rate) }];
+    const { grossAmount } = calculateLumpSum(
+      input.annual_leave_hours,
+      createPattern(DEFAULT_SCHEDULE, []),
+      rates,
+    );
     return { gross_payment: centsToDollars(grossAmount) };
   },
 });

@@ -1,3 +1,5 @@
+import type { Page } from 'playwright-core';
+
 import { DEFAULT_CAREER_SETTINGS } from '@/domain/career/career-settings';
 import { DEFAULT_LEAVE_SETTINGS } from '@/domain/leave/leave-settings';
 import { retirementSettingsSchema } from '@/domain/retirement/retirement-settings';
@@ -51,6 +53,13 @@ function createTypedScene(
   return createScene(path, state, { prepare: (page) => enterText(page, label, text), ...options });
 }
 
+async function dragChart(page: Page): Promise<void> {
+  await page.getByRole('slider').hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 240, { steps: 8 });
+  await page.mouse.up();
+}
+
 export const scenes: Scene[] = [
   ...SCREEN_PATHS.flatMap((path) => [
     createScene(path, 'filled'),
@@ -58,6 +67,17 @@ export const scenes: Scene[] = [
     createScene(path, 'empty', { sample: 'applicant', entries: [] }),
     createScene(path, 'lapsed', { premium: 'lapsed' }),
   ]),
+  createScene('career', 'dragged', { prepare: dragChart }),
+  createScene('career', 'ladder', {
+    sample: 'applicant',
+    height: TALL,
+    prepare: (page) => press(page, /^Full performance/, 'GS-13'),
+  }),
+  createScene('annuity', 'arithmetic', {
+    sample: 'nearRetirement',
+    height: TALL,
+    prepare: (page) => press(page, 'Why this result'),
+  }),
   createScene('career', 'maximum-step', { sample: 'nearRetirement' }),
   createScene('career', 'promotion', { prepare: (page) => press(page, /Promotion · /) }),
   createScene('career', 'settings', { prepare: (page) => press(page, 'Career settings') }),

@@ -1,8 +1,9 @@
 import { G, Line, Rect } from 'react-native-svg';
 
-import { useTheme, type Tone } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { ChartFrame, type ChartProps, type Plot } from './chart-frame';
+import { getFill, type ChartTone } from './chart-tone';
 import { sampleEvenly } from './scale';
 
 const MAXIMUM_LABEL_COUNT = 6;
@@ -18,9 +19,9 @@ interface ChartColumn {
 
 interface ColumnChartProps extends ChartProps {
   columns: readonly ChartColumn[];
-  tones: readonly Tone[];
+  tones: readonly ChartTone[];
   /** A dashed horizontal line, such as a goal. */
-  reference?: { value: number; tone: Tone };
+  reference?: { value: number; tone: ChartTone };
 }
 
 function sumValues(values: readonly number[]): number {
@@ -43,13 +44,13 @@ export function ColumnChart({ columns, tones, reference, ...frameProps }: Column
               return (
                 height > 0 && (
                   <Rect
-                    key={tone}
+                    key={toneIndex}
                     x={plot.getX(getFraction(columnIndex)) - columnWidth / 2}
                     y={top}
                     width={columnWidth}
                     height={Math.max(1, height - 1)}
                     rx={Math.min(4, columnWidth / 4)}
-                    fill={colors[`${tone}Fill`]}
+                    fill={getFill(colors, tone)}
                   />
                 )
               );
@@ -62,7 +63,7 @@ export function ColumnChart({ columns, tones, reference, ...frameProps }: Column
             x2={plot.getX(1)}
             y1={plot.getY(reference.value)}
             y2={plot.getY(reference.value)}
-            stroke={colors[`${reference.tone}Fill`]}
+            stroke={getFill(colors, reference.tone)}
             strokeWidth={2}
             strokeDasharray="6 4"
           />

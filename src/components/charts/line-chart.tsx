@@ -1,8 +1,9 @@
 import { Polyline } from 'react-native-svg';
 
-import { useTheme, type Tone } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { ChartFrame, type ChartProps, type Plot } from './chart-frame';
+import { getFill, type ChartTone } from './chart-tone';
 import { sampleEvenly } from './scale';
 import { SelectionMarker } from './selection-marker';
 
@@ -11,7 +12,7 @@ const MAXIMUM_LABEL_COUNT = 6;
 interface LineChartProps extends ChartProps {
   /** One for each index of a series' `values`. */
   labels: readonly string[];
-  series: readonly { tone: Tone; values: readonly number[] }[];
+  series: readonly { tone: ChartTone; values: readonly number[] }[];
 }
 
 export function LineChart({ labels, series, ...frameProps }: LineChartProps) {
@@ -29,7 +30,7 @@ export function LineChart({ labels, series, ...frameProps }: LineChartProps) {
               .map((value, index) => `${plot.getX(index / lastIndex)},${plot.getY(value)}`)
               .join(' ')}
             fill="none"
-            stroke={colors[`${tone}Fill`]}
+            stroke={getFill(colors, tone)}
             strokeWidth={2.5}
             strokeLinejoin="round"
           />

@@ -1,13 +1,14 @@
 import { Circle, Line } from 'react-native-svg';
 
-import { useTheme, type Tone } from '@/theme';
+import { useTheme } from '@/theme';
 
 import type { Plot } from './chart-frame';
+import { getFill, type ChartTone } from './chart-tone';
 
 interface SelectionMarkerProps {
   plot: Plot;
   fraction: number;
-  points: readonly { value: number; tone: Tone }[];
+  points: readonly { value: number; tone: ChartTone }[];
 }
 
 /** A vertical line with a dot on each series. */
@@ -23,7 +24,7 @@ export function SelectionMarker({ plot, fraction, points }: SelectionMarkerProps
           cx={x}
           cy={plot.getY(value)}
           r={6}
-          fill={colors[`${tone}Fill`]}
+          fill={getFill(colors, tone)}
           stroke={colors.hero}
           strokeWidth={2}
         />

@@ -1,4 +1,5 @@
 export * from './comparison-table';
+export * from './equal-width';
 export * from './explanations';
 export * from './full-performance-field';
 export * from './recent-raise-chips';

@@ -1,5 +1,5 @@
 import { formatPercent } from '@/components/format';
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import { Chip, ChipGroup } from '@/components/ui';
 import { listRecentRaises } from '@/domain/comparison/raise-comparison';
 import { useTables } from '@/store/tables/active-tables';
 

@@ -23,7 +23,7 @@ export interface LaterPromotion {
 
 type CareerEvent =
   | { kind: 'current' }
-  | { kind: 'step_increase'; waitingWeeks: number }
+  | { kind: 'step_increase'; waitingWeeks: number; eligibleDate: CivilDate }
   | { kind: 'promotion'; promotion: Promotion; laterPromotion: LaterPromotion | undefined };
 
 export type Milestone = CareerEvent & {
@@ -119,9 +119,9 @@ export function projectCareer(
     const stepIncrease = getNextStepIncrease(rules, position.step, waitingStart);
     const canBePromoted = position.grade < fullPerformanceGrade;
     if (stepIncrease && (!canBePromoted || stepIncrease.effectiveDate <= promotionDate)) {
-      const { waitingWeeks, effectiveDate, nextStep } = stepIncrease;
+      const { waitingWeeks, eligibleDate, effectiveDate, nextStep } = stepIncrease;
       addMilestone(
-        { kind: 'step_increase', waitingWeeks },
+        { kind: 'step_increase', waitingWeeks, eligibleDate },
         effectiveDate,
         changeStep(payTable, position, nextStep),
       );

@@ -23,6 +23,12 @@ describe('applyRaise', () => {
   });
 });
 
+describe('calculateSteadyPay', () => {
+  test('a year is 26 paychecks on today’s table, also in a year with 27 pay dates', () => {
+    expect(calculateSteadyPay(createPayInputs(), TODAY).year.gross).toBe(26 * 4318_40);
+  });
+});
+
 describe('comparePay', () => {
   const virginia = calculateSteadyPay(createPayInputs(), TODAY).paycheck;
   const maryland = calculateSteadyPay(

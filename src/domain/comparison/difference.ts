@@ -1,5 +1,6 @@
-import { subtractCents, sumCents, type Cents } from '../money/cents';
+import { subtractCents, type Cents } from '../money/cents';
 import type { PaycheckLine } from '../paycheck/lines';
+import { sumLines } from '../paycheck/paycheck';
 import type { PayAmounts } from './steady-pay';
 
 export interface Difference {
@@ -11,7 +12,7 @@ export interface Difference {
 
 export interface PayDifference {
   gross: Difference;
-  /** One for each kind of deduction on either side; `line` is its first occurrence. */
+  /** One for each kind of deduction on either side; `line` is one of that kind. */
   deductions: (Difference & { line: PaycheckLine })[];
   net: Difference;
 }
@@ -23,17 +24,15 @@ export function compareAmounts(first: Cents, second: Cents): Difference {
 }
 
 export function comparePay(first: PayAmounts, second: PayAmounts): PayDifference {
-  const sumKind = ({ deductions }: PayAmounts, { kind }: PaycheckLine) =>
-    sumCents(deductions.filter(({ line }) => line.kind === kind).map(({ amount }) => amount));
-  const lines = [...first.deductions, ...second.deductions]
-    .map(({ line }) => line)
-    .filter((line, index, allLines) => allLines.findIndex(({ kind }) => kind === line.kind) === index)
-    .sort((left, right) => CATEGORY_ORDER.indexOf(left.category) - CATEGORY_ORDER.indexOf(right.category));
+  const linesByKind = new Map([...first.deductions, ...second.deductions].map((line) => [line.kind, line]));
+  const lines = [...linesByKind.values()].sort(
+    (left, right) => CATEGORY_ORDER.indexOf(left.category) - CATEGORY_ORDER.indexOf(right.category),
+  );
   return {
     gross: compareAmounts(first.gross, second.gross),
     deductions: lines.map((line) => ({
       line,
-      ...compareAmounts(sumKind(first, line), sumKind(second, line)),
+      ...compareAmounts(sumLines(first.deductions, line.kind), sumLines(second.deductions, line.kind)),
     })),
     net: compareAmounts(first.net, second.net),
   };

@@ -4,7 +4,7 @@ import type { PayInputs } from '../paycheck/paycheck';
 import { getPayTable } from '../tables/selectors';
 import type { Tables } from '../tables/tables-schema';
 
-const RECENT_RAISE_COUNT = 4;
+const RECENT_RAISE_COUNT = 3;
 
 /** The latest published base raises, newest first. */
 export function listRecentRaises(tables: Tables): Tables['raiseHistory'] {

@@ -1,48 +1,54 @@
 import { getYear, type CivilDate } from '../dates/civil-date';
-import { getPaydayForWorkDate } from '../dates/pay-dates';
-import type { Cents } from '../money/cents';
+import { getPaydayForWorkDate, listPaydays } from '../dates/pay-dates';
+import { sumCents, type Cents } from '../money/cents';
 import { calculatePaycheck } from '../paycheck/calculate-paycheck';
-import type { DeductionCategory } from '../paycheck/lines';
-import { calculatePayYear, type LineTotal } from '../paycheck/pay-year';
+import type { DeductionLine } from '../paycheck/lines';
 import type { Paycheck, PayInputs } from '../paycheck/paycheck';
+import { calculatePaycheckSequence } from '../paycheck/paycheck-sequence';
+import { getFederalRules, getPayTable } from '../tables/selectors';
 
 export interface PayAmounts {
   gross: Cents;
-  deductions: LineTotal[];
-  totals: Record<DeductionCategory, Cents>;
+  deductions: DeductionLine[];
   net: Cents;
 }
 
-/** The pay of one position held all year, so that two results differ only by what is being compared. */
+/** The pay of one position on one pay table, so that two results differ only by what is being compared. */
 export interface SteadyPay {
   /** Before any annual limit is reached. */
-  regularPaycheck: Paycheck;
-  paycheck: PayAmounts;
+  paycheck: Paycheck;
+  /** A standard year of paychecks with its annual limits, also when the calendar year has one more pay date. */
   year: PayAmounts;
-  calendarYear: number;
-  payDateCount: number;
+  paycheckCount: number;
 }
 
-/** `inputs` with the profile's own step and no coming step increase. */
-export function holdStep(inputs: PayInputs): PayInputs {
-  return { ...inputs, profile: { ...inputs.profile, lastStepIncreaseDate: undefined } };
+/** `inputs` with no step increase and no change of pay table. */
+function holdPay({ tables, profile, deductions }: PayInputs, today: CivilDate): PayInputs {
+  return {
+    tables: { ...tables, ...getPayTable(tables, today), otherPayTables: [] },
+    profile: { ...profile, lastStepIncreaseDate: undefined },
+    deductions,
+  };
 }
 
 export function calculateRegularPaycheck(inputs: PayInputs, today: CivilDate): Paycheck {
-  return calculatePaycheck(holdStep(inputs), getPaydayForWorkDate(today, inputs.profile.payrollProvider));
+  const profile = { ...inputs.profile, lastStepIncreaseDate: undefined };
+  return calculatePaycheck({ ...inputs, profile }, getPaydayForWorkDate(today, profile.payrollProvider));
 }
 
 export function calculateSteadyPay(inputs: PayInputs, today: CivilDate): SteadyPay {
-  const regularPaycheck = calculateRegularPaycheck(inputs, today);
-  const year = calculatePayYear(holdStep(inputs), getYear(regularPaycheck.payday.payDate));
+  const paycheck = calculateRegularPaycheck(inputs, today);
+  const year = getYear(paycheck.payday.payDate);
+  const paycheckCount = getFederalRules(inputs.tables, year).withholding.payPeriodsPerYear;
+  const paydays = listPaydays(year, inputs.profile.payrollProvider).slice(-paycheckCount);
+  const paychecks = calculatePaycheckSequence(holdPay(inputs, today), paydays);
   return {
-    regularPaycheck,
-    paycheck: {
-      ...regularPaycheck,
-      deductions: regularPaycheck.deductions.map((line) => ({ line, amount: line.amount })),
+    paycheck,
+    paycheckCount,
+    year: {
+      gross: sumCents(paychecks.map(({ gross }) => gross)),
+      deductions: paychecks.flatMap(({ deductions }) => deductions),
+      net: sumCents(paychecks.map(({ net }) => net)),
     },
-    year,
-    calendarYear: year.year,
-    payDateCount: year.paychecks.length,
   };
 }

@@ -1,81 +1,97 @@
 import { projectSalaryPath } from '../career/career-pay';
 import type { Career } from '../career/projection';
 import { getNextRaiseDate, getRateOn } from '../career/salary-path';
-import { toDayIndex, type CivilDate } from '../dates/civil-date';
-import { roundCents, roundToWholeDollars, sumCents, type Cents } from '../money/cents';
+import { addDays, toDayIndex, type CivilDate } from '../dates/civil-date';
+import { roundCents, sumCents, type Cents } from '../money/cents';
 import { calculateHourlyRate } from '../pay/hourly-rates';
 import type { PayInputs } from '../paycheck/paycheck';
 import { getPatternShift, type Pattern } from '../schedule/pattern';
 import { estimateLumpSumTax, type LumpSumTax } from './lump-sum-tax';
 
-interface LumpSumInput {
-  annualLeaveHours: number;
-  separationDate: CivilDate;
-  pattern: Pattern;
+interface DatedRate {
+  startDate: CivilDate;
   hourlyRate: Cents;
-  /** The rate after the next January raise. */
-  raisedHourlyRate: Cents;
 }
 
-export interface LumpSumPart {
+export interface LumpSumPart extends DatedRate {
   hours: number;
-  hourlyRate: Cents;
   amount: Cents;
 }
 
-export interface LumpSum {
-  raiseDate: CivilDate;
-  beforeRaise: LumpSumPart;
-  afterRaise: LumpSumPart;
-  grossAmount: Cents;
-}
-
-/** Pays the hours as if worked on the scheduled days after separation, holidays included (5 CFR 550.1204, .1205). */
-export function calculateLumpSum(input: LumpSumInput): LumpSum {
-  const { annualLeaveHours, separationDate } = input;
-  const raiseDate = getNextRaiseDate(separationDate);
-
-  let scheduledHours = 0;
-  const raiseDayIndex = toDayIndex(raiseDate);
-  for (let dayIndex = toDayIndex(separationDate) + 1; dayIndex < raiseDayIndex; dayIndex++) {
-    scheduledHours += getPatternShift(input.pattern, dayIndex)?.hours ?? 0;
+function countScheduledHours(pattern: Pattern, startDate: CivilDate, endDate: CivilDate): number {
+  const endDayIndex = toDayIndex(endDate);
+  let hours = 0;
+  for (let dayIndex = toDayIndex(startDate); dayIndex < endDayIndex; dayIndex++) {
+    hours += getPatternShift(pattern, dayIndex)?.hours ?? 0;
   }
-
-  const createPart = (hours: number, hourlyRate: Cents) => ({
-    hours,
-    hourlyRate,
-    amount: roundCents(hours * hourlyRate),
-  });
-  const beforeRaise = createPart(Math.min(annualLeaveHours, scheduledHours), input.hourlyRate);
-  const afterRaise = createPart(annualLeaveHours - beforeRaise.hours, input.raisedHourlyRate);
-  return {
-    raiseDate,
-    beforeRaise,
-    afterRaise,
-    grossAmount: sumCents([beforeRaise.amount, afterRaise.amount]),
-  };
+  return hours;
 }
 
-export interface LeaveCashOut extends LumpSum {
+/**
+ * Pays the hours as if worked on the scheduled days, holidays included (5 CFR 550.1204, 550.1205).
+ * `rates` are in date order, and the first starts on the day after separation.
+ */
+export function calculateLumpSum(
+  annualLeaveHours: number,
+  pattern: Pattern,
+  rates: readonly DatedRate[],
+): { parts: LumpSumPart[]; grossAmount: Cents } {
+  let remainingHours = annualLeaveHours;
+  const parts = rates
+    .map((rate, index) => {
+      const nextRate = rates[index + 1];
+      const scheduledHours = nextRate
+        ? countScheduledHours(pattern, rate.startDate, nextRate.startDate)
+        : Infinity;
+      const hours = Math.min(remainingHours, scheduledHours);
+      remainingHours -= hours;
+      return { ...rate, hours, amount: roundCents(hours * rate.hourlyRate) };
+    })
+    .filter((part) => part.hours > 0);
+  return { parts, grossAmount: sumCents(parts.map((part) => part.amount)) };
+}
+
+export interface LeaveCashOut {
+  parts: LumpSumPart[];
+  grossAmount: Cents;
   tax: LumpSumTax;
+  hourlyRate: Cents;
+  raiseDate: CivilDate;
+  hoursAfterRaise: number;
 }
 
-/** The lump sum at the projected pay on the separation date, with the career's yearly raise as the January raise. */
+/** The rate changes with the next January raise, and with a step increase whose wait ends by the separation date. */
 export function estimateLeaveCashOut(
   inputs: PayInputs,
   career: Career,
-  leave: Pick<LumpSumInput, 'annualLeaveHours' | 'separationDate' | 'pattern'>,
+  {
+    annualLeaveHours,
+    separationDate,
+    pattern,
+  }: { annualLeaveHours: number; separationDate: CivilDate; pattern: Pattern },
 ): LeaveCashOut {
-  const salaryPath = projectSalaryPath(career, leave.separationDate);
-  const annualRate = getRateOn(salaryPath, leave.separationDate);
-  const raisedRate = roundToWholeDollars(annualRate * (1 + career.yearlyRaisePercent / 100));
-  const lumpSum = calculateLumpSum({
-    ...leave,
-    hourlyRate: calculateHourlyRate(career.rules.pay, annualRate),
-    raisedHourlyRate: calculateHourlyRate(career.rules.pay, raisedRate),
-  });
+  const firstDate = addDays(separationDate, 1);
+  const raiseDate = getNextRaiseDate(separationDate);
+  const [current, ...events] = career.milestones;
+  const earnedEvents = events.filter(
+    (event) =>
+      event.date <= separationDate || (event.kind === 'step_increase' && event.eligibleDate <= firstDate),
+  );
+  const salaryPath = projectSalaryPath({ ...career, milestones: [current, ...earnedEvents] }, raiseDate);
+  const getHourlyRate = (date: CivilDate) =>
+    calculateHourlyRate(career.rules.pay, getRateOn(salaryPath, date));
+
+  const laterStepDates = earnedEvents.map(({ date }) => date).filter((date) => date > separationDate);
+  const rates = [...new Set([firstDate, raiseDate, ...laterStepDates])]
+    .sort()
+    .map((startDate) => ({ startDate, hourlyRate: getHourlyRate(startDate) }));
+  const { parts, grossAmount } = calculateLumpSum(annualLeaveHours, pattern, rates);
   return {
-    ...lumpSum,
-    tax: estimateLumpSumTax(inputs, salaryPath, leave.separationDate, lumpSum.grossAmount),
+    parts,
+    grossAmount,
+    tax: estimateLumpSumTax(inputs, salaryPath, separationDate, grossAmount),
+    hourlyRate: getHourlyRate(separationDate),
+    raiseDate,
+    hoursAfterRaise: parts.reduce((total, part) => total + (part.startDate >= raiseDate ? part.hours : 0), 0),
   };
 }

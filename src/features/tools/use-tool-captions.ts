@@ -63,7 +63,10 @@ function getRetirementCaptions(outlook: RetirementOutlook): typeof SETUP_CAPTION
   return {
     dashboard:
       fullEligibility.date <= today ? 'Eligible now' : `Eligible in ${formatMonthYear(fullEligibility.date)}`,
-    tsp: `${formatCompactDollars(tspBalance)} at ${countFullYearsBetween(facts.birthDate, retirementDate)}`,
+    tsp:
+      tspBalance > 0
+        ? `${formatCompactDollars(tspBalance)} at ${countFullYearsBetween(facts.birthDate, retirementDate)}`
+        : SETUP_CAPTIONS.tsp,
     annuity: annuity ? `${formatDollars(annuity.monthlyAmount)} a month` : 'Not vested by then',
     earlyRetirement,
   };

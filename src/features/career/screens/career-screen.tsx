@@ -1,7 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Assumptions, describeYearlyRaise, FullPerformanceField, YearlyRaiseField } from '@/components/tools';
+import {
+  EQUAL_WIDTH,
+  Assumptions,
+  describeYearlyRaise,
+  FullPerformanceField,
+  YearlyRaiseField,
+} from '@/components/tools';
 import { AdaptiveRow, IconButton, Notice, Screen, SectionHeader } from '@/components/ui';
 import { MAXIMUM_STEP } from '@/domain/tables/pay-table-schema';
 import { useCareer } from '@/store/planning/career';
@@ -36,9 +41,9 @@ export function CareerScreen() {
           variant="card"
           profile={profile}
           onChange={(fullPerformanceGrade) => updateProfile({ fullPerformanceGrade })}
-          style={styles.field}
+          style={EQUAL_WIDTH}
         />
-        <YearlyRaiseField variant="card" style={styles.field} />
+        <YearlyRaiseField variant="card" style={EQUAL_WIDTH} />
       </AdaptiveRow>
       {needsStepDate && (
         <Notice
@@ -62,5 +67,3 @@ export function CareerScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 0 } });

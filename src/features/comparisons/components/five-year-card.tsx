@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ComparisonBars } from '@/components/charts';
-import { formatDollars, formatDollarsChange } from '@/components/format';
-import { FullPerformanceField, YearlyRaiseField } from '@/components/tools';
+import { formatDollars } from '@/components/format';
+import { EQUAL_WIDTH, FullPerformanceField, YearlyRaiseField } from '@/components/tools';
 import { AdaptiveRow, Card, CardHeader } from '@/components/ui';
 import { projectEarnings } from '@/domain/career/career-pay';
 import { projectCareer } from '@/domain/career/projection';
-import { subtractCents, type Cents } from '@/domain/money/cents';
+import { roundCents, type Cents } from '@/domain/money/cents';
 import { useToday } from '@/store/clock';
 import { careerRecord } from '@/store/planning/career';
 import { updateComparisonSettings, type ComparedJob } from '@/store/planning/comparisons';
@@ -31,6 +30,7 @@ function useEarnings({ inputs, choice }: ComparedJob): Cents {
 export function FiveYearCard({ first, second }: { first: ComparedJob; second: ComparedJob }) {
   const firstEarnings = useEarnings(first);
   const secondEarnings = useEarnings(second);
+  const lead = secondEarnings - firstEarnings;
   const sides = [
     { name: 'A', slot: 'firstJob', job: first, earnings: firstEarnings },
     { name: 'B', slot: 'secondJob', job: second, earnings: secondEarnings },
@@ -39,7 +39,9 @@ export function FiveYearCard({ first, second }: { first: ComparedJob; second: Co
     <Card>
       <CardHeader
         title="Five-year earnings"
-        trailing={`B ${formatDollarsChange(subtractCents(secondEarnings, firstEarnings))}`}
+        trailing={
+          lead === 0 ? 'The same' : `${lead > 0 ? 'B' : 'A'} by ${formatDollars(roundCents(Math.abs(lead)))}`
+        }
       />
       <ComparisonBars
         parts={[{ label: 'Earnings', tone: 'success' }]}
@@ -58,7 +60,7 @@ export function FiveYearCard({ first, second }: { first: ComparedJob; second: Co
             onChange={(fullPerformanceGrade) =>
               updateComparisonSettings({ [slot]: { ...job.choice, fullPerformanceGrade } })
             }
-            style={styles.field}
+            style={EQUAL_WIDTH}
           />
         ))}
       </AdaptiveRow>
@@ -66,5 +68,3 @@ export function FiveYearCard({ first, second }: { first: ComparedJob; second: Co
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 0 } });

@@ -1,7 +1,8 @@
 import { ComparisonBars } from '@/components/charts';
+import { formatMoney } from '@/components/format';
 import { CATEGORY_TONES } from '@/components/paycheck';
-import type { PayAmounts } from '@/domain/comparison/steady-pay';
-import type { Cents } from '@/domain/money/cents';
+
+import type { Paycheck } from '@/domain/paycheck/paycheck';
 
 const PARTS = [
   { label: 'Take-home', tone: CATEGORY_TONES.earnings },
@@ -12,18 +13,17 @@ const PARTS = [
 ];
 
 interface PayBarsProps {
-  sides: readonly { label: string; pay: PayAmounts }[];
-  formatNet: (net: Cents) => string;
+  sides: readonly { label: string; pay: Paycheck }[];
 }
 
 /** Where each side's gross pay goes, labelled with its take-home. */
-export function PayBars({ sides, formatNet }: PayBarsProps) {
+export function PayBars({ sides }: PayBarsProps) {
   return (
     <ComparisonBars
       parts={PARTS}
       bars={sides.map(({ label, pay: { net, totals } }) => ({
         label,
-        valueText: formatNet(net),
+        valueText: formatMoney(net),
         values: [net, totals.tax, totals.retirement, totals.insurance, totals.other],
       }))}
     />

@@ -21,13 +21,10 @@ interface PayTableProps {
 /** Salary and every paycheck line of two sides, by paycheck or by year. */
 export function PayTable({ columns, first, second }: PayTableProps) {
   const period = comparisonsRecord.useSelector((settings) => settings.period);
-  const salaries = compareAmounts(
-    first.regularPaycheck.salary.annualRate,
-    second.regularPaycheck.salary.annualRate,
-  );
+  const salaries = compareAmounts(first.paycheck.salary.annualRate, second.paycheck.salary.annualRate);
   const periodText =
     period === 'year'
-      ? `The ${first.payDateCount} paychecks of ${first.calendarYear}, with annual limits.`
+      ? `${first.paycheckCount} paychecks, with annual limits.`
       : 'A regular paycheck, before any annual limit.';
   return (
     <>
@@ -45,7 +42,7 @@ export function PayTable({ columns, first, second }: PayTableProps) {
           ...listPayRows(comparePay(first[period], second[period]), period === 'paycheck'),
         ]}
       />
-      <Footnote>{`${periodText} ${formatTableYears(first.regularPaycheck.years)}.`}</Footnote>
+      <Footnote>{`${periodText} ${formatTableYears(first.paycheck.years)}.`}</Footnote>
     </>
   );
 }

@@ -49,10 +49,10 @@ export function PayRaiseScreen() {
   const after = useSteadyPay(raisedInputs);
   const changeRaise = (percent: number) => updateComparisonSettings({ raisePercent: percent });
 
-  const { salary } = after.regularPaycheck;
+  const { salary } = after.paycheck;
   const raiseText = formatPercent(raisePercent, 4);
   const netChange = subtractCents(after.paycheck.net, before.paycheck.net);
-  const salaryChange = subtractCents(salary.annualRate, before.regularPaycheck.salary.annualRate);
+  const salaryChange = subtractCents(salary.annualRate, before.paycheck.salary.annualRate);
 
   return (
     <Screen
@@ -65,7 +65,6 @@ export function PayRaiseScreen() {
         showsCents
       >
         <PayBars
-          formatNet={formatMoney}
           sides={[
             { label: 'Now', pay: before.paycheck },
             { label: 'After the raise', pay: after.paycheck },
@@ -101,7 +100,7 @@ export function PayRaiseScreen() {
       </Card>
       <PayTable columns={['Now', 'After']} first={before} second={after} />
       <ArithmeticDisclosure
-        rows={listRaiseRows(before.regularPaycheck, after.regularPaycheck, raiseText)}
+        rows={listRaiseRows(before.paycheck, after.paycheck, raiseText)}
         source="5 U.S.C. 5303, 5304 and 5504"
       />
       <Assumptions

@@ -17,7 +17,7 @@ function describeNetChange(netChange: Cents): string {
   return `Position ${netChange > 0 ? 'B' : 'A'} takes home more each paycheck`;
 }
 
-function listSideRows(name: string, { regularPaycheck: { salary, gross, net } }: SteadyPay) {
+function listSideRows(name: string, { paycheck: { salary, gross, net } }: SteadyPay) {
   return [
     { label: `${name}: base pay`, value: formatDollars(salary.tableRate.baseRate) },
     {
@@ -54,10 +54,9 @@ export function PositionComparisonScreen() {
         }
       >
         <PayBars
-          formatNet={formatMoney}
           sides={[
-            { label: `A · ${formatGradeAndStep(first.regularPaycheck.position)}`, pay: first.paycheck },
-            { label: `B · ${formatGradeAndStep(second.regularPaycheck.position)}`, pay: second.paycheck },
+            { label: `A · ${formatGradeAndStep(first.paycheck.position)}`, pay: first.paycheck },
+            { label: `B · ${formatGradeAndStep(second.paycheck.position)}`, pay: second.paycheck },
           ]}
         />
       </ToolHero>

@@ -110,7 +110,7 @@ export function PrivateSectorScreen() {
       <ToolHero
         caption="The private salary that matches this GS job"
         answer={breakEven.total}
-        note={`Counting benefits. ${formatDollars(breakEven.takeHome)} matches take-home alone.`}
+        note={`with benefits, or ${formatDollars(breakEven.takeHome)} on take-home alone`}
       >
         <ComparisonBars
           parts={BAR_PARTS}

@@ -1,7 +1,8 @@
 import { formatAxisDollars, LineChart, useChartSelection, ValueLegend } from '@/components/charts';
-import { formatDate, formatDollars } from '@/components/format';
+import { formatDollars } from '@/components/format';
 import { ComparisonTable } from '@/components/tools';
 import { Card, CardHeader, Text } from '@/components/ui';
+import { getYear } from '@/domain/dates/civil-date';
 import type { Annuity } from '@/domain/retirement/annuity';
 import { FINAL_PROJECTED_AGE, type EarlyRetirement } from '@/domain/retirement/early-retirement';
 
@@ -11,7 +12,7 @@ interface BreakEvenCardProps {
 }
 
 const SERIES = [
-  { key: 'leavingEarly', label: 'Leaving early', tone: 'warning' },
+  { key: 'leavingEarly', label: 'Leaving early', tone: 'neutral' },
   { key: 'waiting', label: 'Waiting', tone: 'accent' },
 ] as const;
 
@@ -56,7 +57,7 @@ export function BreakEvenCard({ earlyAnnuity, alternative }: BreakEvenCardProps)
       <ComparisonTable
         columns={['Leave early', 'Wait']}
         rows={[
-          createRow('Last day', ({ separationDate }) => formatDate(separationDate)),
+          createRow('Year you leave', ({ separationDate }) => String(getYear(separationDate))),
           createRow('Annuity starts at', ({ ageAtStart }) => String(ageAtStart)),
           createRow('High-3', ({ high3 }) => formatDollars(high3)),
           createRow('Supplement', ({ supplement }) => {

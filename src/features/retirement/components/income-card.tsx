@@ -4,10 +4,11 @@ import { Card, Column, MoneyText, StatRow, Text } from '@/components/ui';
 import type { Cents } from '@/domain/money/cents';
 import type { RetirementIncome } from '@/domain/retirement/retirement-income';
 
+/** Social Security replaces the supplement, so the two share a colour. */
 export const INCOME_PARTS = [
-  { key: 'annuity', label: 'Annuity', tone: 'accent' },
-  { key: 'supplement', label: 'FERS supplement', tone: 'violet' },
-  { key: 'socialSecurity', label: 'Social Security', tone: 'warning' },
+  { key: 'annuity', label: 'Annuity', tone: 'primary' },
+  { key: 'supplement', label: 'FERS supplement', tone: 'accent' },
+  { key: 'socialSecurity', label: 'Social Security', tone: 'accent' },
   { key: 'tsp', label: 'TSP withdrawals', tone: 'neutral' },
 ] as const;
 
@@ -19,7 +20,7 @@ export function IncomeCard({
   takeHome: Cents;
 }) {
   const { selectedItem: selected, ...selection } = useChartSelection(incomeByAge, startIndex);
-  if (!selected) return null;
+  if (!selected || incomeByAge.every(({ total }) => total === 0)) return null;
 
   const caption = `Income a month at ${selected.age}, in today’s dollars`;
   const parts = INCOME_PARTS.filter(({ key }) => incomeByAge.some((income) => income[key] > 0));
@@ -45,8 +46,10 @@ export function IncomeCard({
       />
       <ValueLegend
         items={[
-          ...parts.map(({ key, label, tone }) => ({ label, tone, valueText: formatDollars(selected[key]) })),
-          { label: 'Take-home today, dashed', tone: 'success', valueText: formatDollars(takeHome) },
+          ...parts
+            .filter(({ key }) => selected[key] > 0)
+            .map(({ key, label, tone }) => ({ label, tone, valueText: formatDollars(selected[key]) })),
+          { label: 'Take-home today', tone: 'success', isLine: true, valueText: formatDollars(takeHome) },
         ]}
       />
       <StatRow

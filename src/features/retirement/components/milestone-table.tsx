@@ -26,16 +26,14 @@ export function MilestoneTable({ outlook }: { outlook: RetirementOutlook }) {
     <>
       <SectionHeader title="If you retire at" />
       <ComparisonTable
-        columns={milestones.map(({ age }) => (age === 'mra' ? 'MRA' : `Age ${age}`))}
+        columns={milestones.map(({ age }) => (age === 'mra' ? 'Minimum age' : `Age ${age}`))}
         rows={[
           createRow('Last day', ({ date }) => formatDate(date)),
           createRow('Type of annuity', describeAnnuityType),
-          createRow('TSP balance', ({ tspBalance }) => formatCompactDollars(tspBalance)),
+          createRow('TSP balance, in today’s dollars', ({ tspBalance }) => formatCompactDollars(tspBalance)),
           ...INCOME_PARTS.filter(({ key }) => milestones.some(({ income }) => income[key] > 0)).map(
-            ({ key, label, tone }) => ({
-              ...createRow(label, ({ income }) => (income[key] > 0 ? formatDollars(income[key]) : 'None')),
-              tone,
-            }),
+            ({ key, label }) =>
+              createRow(label, ({ income }) => (income[key] > 0 ? formatDollars(income[key]) : 'None')),
           ),
           { ...createRow('Income a month', ({ income }) => formatDollars(income.total)), isTotal: true },
         ]}

@@ -1,10 +1,18 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatDate } from '@/components/format';
-import { YearlyRaiseField } from '@/components/tools';
-import { AdaptiveRow, DateField, MoneyField, NumberField, SelectButton, Sheet } from '@/components/ui';
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import { EQUAL_WIDTH, YearlyRaiseField } from '@/components/tools';
+import {
+  AdaptiveRow,
+  Chip,
+  ChipGroup,
+  DateField,
+  MoneyField,
+  NumberField,
+  SelectButton,
+  Sheet,
+} from '@/components/ui';
+
 import { addYears, type CivilDate } from '@/domain/dates/civil-date';
 import { checkSeparationDate } from '@/domain/retirement/date-checks';
 import { FULL_RETIREMENT_AGE, type RetirementFacts } from '@/domain/retirement/eligibility';
@@ -30,9 +38,12 @@ interface SeparationDateFieldProps {
 
 export function SeparationDateField({ label, value, onChange, facts, shortcuts }: SeparationDateFieldProps) {
   const today = useToday();
+  // A shortcut remounts the field, which discards invalid text also when the date does not change.
+  const [shortcutCount, setShortcutCount] = useState(0);
   return (
     <>
       <DateField
+        key={shortcutCount}
         label={label}
         value={value}
         onChange={onChange}
@@ -50,7 +61,10 @@ export function SeparationDateField({ label, value, onChange, facts, shortcuts }
               key={shortcut.label}
               label={shortcut.label}
               isSelected={shortcut.date === value}
-              onPress={() => onChange(shortcut.isDefault ? undefined : shortcut.date)}
+              onPress={() => {
+                setShortcutCount(shortcutCount + 1);
+                onChange(shortcut.isDefault ? undefined : shortcut.date);
+              }}
             />
           ))}
       </ChipGroup>
@@ -88,9 +102,9 @@ export function FactsRow({ outlook: { facts } }: { outlook: RetirementOutlook })
         label="Service since"
         valueText={formatDate(facts.serviceDate)}
         onPress={() => setIsOpen(true)}
-        style={styles.field}
+        style={EQUAL_WIDTH}
       />
-      <YearlyRaiseField style={styles.field} />
+      <YearlyRaiseField style={EQUAL_WIDTH} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Birth date and service">
         <DatesForm submitLabel="Save" onSaved={() => setIsOpen(false)} />
       </Sheet>
@@ -136,9 +150,7 @@ export function PercentField({ name }: { name: keyof typeof PERCENT_LABELS }) {
       value={retirementRecord.useSelector((settings) => settings[name])}
       onChange={(percent) => updateRetirementSettings({ [name]: percent })}
       maximum={RETIREMENT_LIMITS[name]}
-      style={styles.field}
+      style={EQUAL_WIDTH}
     />
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 0 } });

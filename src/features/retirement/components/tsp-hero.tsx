@@ -1,12 +1,13 @@
 import { ColumnChart, formatAxisDollars, useChartSelection, ValueLegend } from '@/components/charts';
 import { formatDollars } from '@/components/format';
 import { ToolHero } from '@/components/tools';
+import { EmptyState, HeroCard } from '@/components/ui';
 import type { TspProjection } from '@/domain/retirement/tsp-projection';
 
 const PARTS = [
   { key: 'startingBalance', label: 'Today’s balance', tone: 'neutral' },
-  { key: 'employee', label: 'Your money', tone: 'accent' },
-  { key: 'agency', label: 'Agency money', tone: 'violet' },
+  { key: 'employee', label: 'Your money', tone: 'primary' },
+  { key: 'agency', label: 'Agency money', tone: 'accent' },
   { key: 'growth', label: 'Growth', tone: 'success' },
 ] as const;
 
@@ -20,6 +21,17 @@ export function TspHero({
   const { selectedItem: selected = final, ...selection } = useChartSelection(years, years.length - 1);
   const parts = PARTS.filter(({ key }) => key !== 'startingBalance' || final.startingBalance > 0);
   const caption = `TSP balance at ${selected.age}, in ${selected.year}${showsTodaysDollars ? ', in today’s dollars' : ''}`;
+  if (final.balance === 0) {
+    return (
+      <HeroCard>
+        <EmptyState
+          icon="leaf-outline"
+          title="Nothing to project yet"
+          message="Enter your TSP balance below, or choose a later retirement date."
+        />
+      </HeroCard>
+    );
+  }
   return (
     <ToolHero caption={caption} answer={selected.balance}>
       {years.length > 1 && (

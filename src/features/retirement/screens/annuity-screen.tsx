@@ -80,11 +80,11 @@ function AnnuityDetails({ outlook, annuity }: { outlook: RetirementOutlook; annu
       {supplement && (
         <ListRow
           icon="add-circle-outline"
-          tone="violet"
+
           title="FERS supplement"
           subtitle={
             supplement.monthlyAmount > 0
-              ? `An estimate, from ${formatMonthYear(supplement.startDate)} until 62`
+              ? `${formatMonthYear(supplement.startDate)} until age 62`
               : 'Enter your Social Security at 62 to estimate it'
           }
           value={supplement.monthlyAmount > 0 ? formatDollars(supplement.monthlyAmount) : undefined}

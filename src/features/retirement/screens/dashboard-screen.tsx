@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { formatDate, formatDollars, formatPercent } from '@/components/format';
 import { ArithmeticDisclosure, Assumptions } from '@/components/tools';
 import { AdaptiveRow, Card, Notice, Screen, SectionHeader } from '@/components/ui';
-import { getYear } from '@/domain/dates/civil-date';
-import { calculatePayYear, getMonthlyAverage } from '@/domain/paycheck/pay-year';
+import { calculateSteadyPay } from '@/domain/comparison/steady-pay';
+import { getMonthlyAverage } from '@/domain/paycheck/pay-year';
 import type { RetirementOutlook } from '@/domain/retirement/outlook';
 import { projectRetirementIncome } from '@/domain/retirement/retirement-income';
 import { useRetirementOutlook } from '@/store/planning/retirement';
@@ -30,7 +30,7 @@ function Dashboard({ outlook }: { outlook: RetirementOutlook }) {
   const { inputs, career, settings, retirementDate, fullEligibility } = outlook;
   const income = useMemo(() => projectRetirementIncome(outlook, outlook.retirementDate), [outlook]);
   const takeHome = useMemo(
-    () => getMonthlyAverage(calculatePayYear(inputs, getYear(career.today)).net),
+    () => getMonthlyAverage(calculateSteadyPay(inputs, career.today).year.net),
     [inputs, career.today],
   );
   const { annuity } = income;

@@ -4,6 +4,7 @@ import { formatCount, formatDate, formatDollars, formatNumber } from '@/componen
 import { createMoneyRow, createPlusRow, createResultRow } from '@/components/paycheck/explanation';
 import { ArithmeticDisclosure, Assumptions, ToolHero } from '@/components/tools';
 import { Card, MoneyField, Notice, Screen, SectionHeader, StatRow } from '@/components/ui';
+import { createCivilDate, getYear } from '@/domain/dates/civil-date';
 import { estimateEarlyRetirement, type EarlyRetirement } from '@/domain/retirement/early-retirement';
 import type { RetirementOutlook } from '@/domain/retirement/outlook';
 import { RETIREMENT_LIMITS } from '@/domain/retirement/retirement-settings';
@@ -39,10 +40,13 @@ function describeEarlyEligibility({ earlyEligibility }: EarlyRetirement, outlook
   }
   const requirement = describeRequirement(earlyEligibility);
   return earlyEligibility.date <= today
-    ? { answer: 'You qualify now', note: `You’ve met the rule of ${requirement}. Your agency must offer it.` }
+    ? {
+        answer: 'You qualify now',
+        note: `You’ve met the rule of ${requirement}. It’s open only while your agency offers it.`,
+      }
     : {
         answer: `From ${formatDate(earlyEligibility.date)}`,
-        note: `That’s when you meet the rule of ${requirement}. Your agency must offer it.`,
+        note: `That’s when you meet the rule of ${requirement}. It’s open only while your agency offers it.`,
       };
 }
 
@@ -73,7 +77,10 @@ function EarlyRetirementTool({ outlook }: { outlook: RetirementOutlook }) {
       <ToolHero caption="Voluntary early retirement (VERA)" {...describeEarlyEligibility(result, outlook)}>
         <StatRow
           stats={[
-            { label: 'Annuity a month', value: annuity ? formatDollars(annuity.monthlyAmount) : 'None yet' },
+            {
+              label: annuity ? `A month from age ${annuity.ageAtStart}` : 'Annuity',
+              value: annuity ? formatDollars(annuity.monthlyAmount) : 'None yet',
+            },
             {
               label: 'Incentive after tax',
               value: incentive.amount > 0 ? formatDollars(incentiveTax.netAmount) : 'None',
@@ -96,6 +103,7 @@ function EarlyRetirementTool({ outlook }: { outlook: RetirementOutlook }) {
           facts={facts}
           shortcuts={[
             { label: 'Today', date: career.today },
+            { label: 'Year end', date: createCivilDate(getYear(career.today), 12, 31) },
             ...(earlyEligibility
               ? [{ label: 'First VERA date', date: earlyEligibility.date, isDefault: true }]
               : []),

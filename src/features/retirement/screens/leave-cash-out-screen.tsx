@@ -1,8 +1,8 @@
-import { formatCount, formatDate, formatMoney } from '@/components/format';
+import { formatCount, formatDate, formatMoney, formatMonthDay, formatPercent } from '@/components/format';
 import { ArithmeticDisclosure, Assumptions, ToolHero, YearlyRaiseField } from '@/components/tools';
 import { Card, EmptyState, HeroCard, Notice, Screen, SectionHeader } from '@/components/ui';
 import { getPayPeriod, getLeaveYear } from '@/domain/dates/pay-periods';
-import type { LumpSumPart } from '@/domain/retirement/leave-cash-out';
+
 import { RETIREMENT_LIMITS } from '@/domain/retirement/retirement-settings';
 import { useCareer } from '@/store/planning/career';
 import { retirementRecord, updateRetirementSettings, useLeaveCashOut } from '@/store/planning/retirement';
@@ -12,15 +12,6 @@ import { LeaveHoursField } from '../components/leave-hours-field';
 import { LumpSumBar, LumpSumLines } from '../components/lump-sum-taxes';
 import { SeparationDateField } from '../components/shared-inputs';
 import { describeCareerPath, LUMP_SUM_TAX_ASSUMPTION } from '../retirement-texts';
-
-function createPartRow({ hours, hourlyRate, amount }: LumpSumPart, suffix = '') {
-  return (
-    hours > 0 && {
-      label: `${formatCount(hours, 'hour')} × ${formatMoney(hourlyRate)}${suffix}`,
-      value: formatMoney(amount),
-    }
-  );
-}
 
 export function LeaveCashOutScreen() {
   const career = useCareer();
@@ -32,12 +23,13 @@ export function LeaveCashOutScreen() {
     trackedHours,
     grossAmount,
     tax,
-    beforeRaise,
-    afterRaise,
+    parts,
+    hourlyRate,
+    hoursAfterRaise,
     raiseDate,
   } = useLeaveCashOut();
   const hasHours = annualLeaveHours > 0;
-  const laterHoursText = `${formatCount(afterRaise.hours, 'hour')} ${afterRaise.hours === 1 ? 'falls' : 'fall'} after the January raise on ${formatDate(raiseDate)}`;
+  const laterHoursText = `${formatCount(hoursAfterRaise, 'hour')} ${hoursAfterRaise === 1 ? 'falls' : 'fall'} after the January raise on ${formatDate(raiseDate)}`;
 
   return (
     <Screen
@@ -58,7 +50,7 @@ export function LeaveCashOutScreen() {
           <EmptyState
             icon="wallet-outline"
             title="What is your leave worth?"
-            message={`Each unused hour of annual leave pays ${formatMoney(beforeRaise.hourlyRate)} when you leave. Enter your hours below.`}
+            message={`Each unused hour of annual leave pays ${formatMoney(hourlyRate)} when you leave. Enter your hours below.`}
           />
         </HeroCard>
       )}
@@ -86,12 +78,12 @@ export function LeaveCashOutScreen() {
         />
         <YearlyRaiseField />
       </Card>
-      {afterRaise.hours > 0 && (
+      {hoursAfterRaise > 0 && (
         <Notice
           tone={career.yearlyRaisePercent > 0 ? 'success' : 'accent'}
           message={
             career.yearlyRaisePercent > 0
-              ? `${laterHoursText}, at ${formatMoney(afterRaise.hourlyRate)} an hour.`
+              ? `${laterHoursText} and ${hoursAfterRaise === 1 ? 'pays' : 'pay'} ${formatPercent(career.yearlyRaisePercent)} more.`
               : `${laterHoursText}. Set a yearly raise to see what that adds.`
           }
         />
@@ -102,8 +94,10 @@ export function LeaveCashOutScreen() {
           <LumpSumLines grossAmount={grossAmount} tax={tax} />
           <ArithmeticDisclosure
             rows={[
-              createPartRow(beforeRaise),
-              createPartRow(afterRaise, ', after the raise'),
+              ...parts.map((part) => ({
+                label: `${formatCount(part.hours, 'hour')} × ${formatMoney(part.hourlyRate)}, from ${formatMonthDay(part.startDate)}`,
+                value: formatMoney(part.amount),
+              })),
               { label: 'Lump sum', value: formatMoney(grossAmount), isResult: true },
             ]}
             source="5 U.S.C. 5551; 5 CFR 550.1204 and 550.1205"

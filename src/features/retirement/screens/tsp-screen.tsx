@@ -124,7 +124,7 @@ function TspProjector({ outlook }: { outlook: RetirementOutlook }) {
       <Assumptions
         items={[
           describeCareerPath(career),
-          `Contribution limits stay at their ${career.rules.year} amounts, with catch-up from age 50.`,
+          'Contribution limits stay at their latest published amounts, with catch-up from age 50.',
           'The return is the same every year. Real returns vary and can be negative.',
           isTrialPercent && 'The contribution here is a what-if. Your paycheck’s deductions haven’t changed.',
           'The balance is before tax. Traditional money is taxed when you withdraw it.',

@@ -1,9 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { EQUAL_WIDTH } from '@/components/tools';
 import { Card, IconTile, Row, Text, type IconName } from '@/components/ui';
 import { spacing, type Tone } from '@/theme';
 
-export interface ToolTileProps {
+const NON_BREAKING_HYPHEN = '\u2011';
+
+interface ToolTileProps {
   title: string;
   /** The user's own figure, or what the tool offers until there is one. */
   caption: string;
@@ -18,7 +21,7 @@ export function ToolTile({ title, caption, icon, tone, onPress }: ToolTileProps)
       <Row gap={10} wrap>
         <IconTile name={icon} tone={tone} size={36} />
         <Text variant="strong" style={styles.title}>
-          {title}
+          {title.replace('-', NON_BREAKING_HYPHEN)}
         </Text>
       </Row>
       <Text variant="caption" color="textMuted">
@@ -29,7 +32,7 @@ export function ToolTile({ title, caption, icon, tone, onPress }: ToolTileProps)
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 0, justifyContent: 'space-between', padding: spacing.md, gap: spacing.sm },
+  tile: { ...EQUAL_WIDTH, justifyContent: 'space-between', padding: spacing.md, gap: spacing.sm },
   // On a narrow phone the title moves below the icon, so that no word breaks.
   title: { flexGrow: 1, flexBasis: 84, lineHeight: 19 },
 });
