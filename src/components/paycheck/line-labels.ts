@@ -1,6 +1,7 @@
 import { formatCount, formatRate } from '@/components/format';
 import type { LineCategory, PaycheckLine } from '@/domain/paycheck/lines';
 import type { FilingStatus, RetirementPlan } from '@/domain/tables/common-schemas';
+import type { LocalTax } from '@/domain/tax/local-tax';
 import type { Tone } from '@/theme';
 
 export const CATEGORY_TONES: Record<LineCategory, Tone> = {
@@ -56,12 +57,18 @@ export const LINE_KIND_LABELS: Record<PaycheckLine['kind'], string> = {
   other: 'Other deduction',
 };
 
+function getLocalTaxLabel({ jurisdiction, flatTax, amount }: LocalTax): string {
+  if (!jurisdiction) return LINE_KIND_LABELS.local_tax;
+  const isServicesTaxOnly = jurisdiction.group.stateCode === 'PA' && flatTax > 0 && flatTax === amount;
+  return `${jurisdiction.name} ${isServicesTaxOnly ? 'services tax' : 'tax'}`;
+}
+
 export function getLineLabel(line: PaycheckLine): string {
   switch (line.kind) {
     case 'state_tax':
       return `${line.state.name} income tax`;
     case 'local_tax':
-      return line.tax.jurisdiction ? `${line.tax.jurisdiction.name} tax` : LINE_KIND_LABELS.local_tax;
+      return getLocalTaxLabel(line.tax);
     case 'state_wage_tax':
     case 'other':
       return line.name;

@@ -8,8 +8,7 @@ export function ShortfallNotice({ shortfall, action }: { shortfall: Cents; actio
     shortfall > 0 && (
       <Notice
         tone="danger"
-        title="Your deductions are more than your pay"
-        message={`They exceed this paycheck by ${formatMoney(shortfall)}. Lower your TSP, extra withholding or another deduction.`}
+        message={`Deductions exceed this paycheck by ${formatMoney(shortfall)}. Lower your TSP or another amount.`}
         action={action}
       />
     )

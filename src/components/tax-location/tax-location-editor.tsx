@@ -94,7 +94,7 @@ export function TaxLocationEditor({ value, onChange, onErrorChange }: TaxLocatio
       {isRateShown ? (
         <NumberField
           label="Other local tax rate"
-          hint="For a city or district that isn’t listed. Your statement or the city’s website has the rate."
+          hint="For a city or district that isn’t listed, less any credit for tax paid where you work."
           unit="%"
           maximum={MAXIMUM_TYPED_LOCAL_PERCENT}
           value={value.typedLocalPercent ?? 0}

@@ -10,6 +10,8 @@ const THOUSAND_DOLLARS = 1000_00;
 export interface FegliCost {
   /** For Option C, the coverage of a spouse. */
   coverage: Cents;
+  /** Option C only. */
+  childCoverage?: Cents;
   /** Dollars per unit. A unit is $1,000 of coverage for Basic and Option B, and one multiple otherwise. */
   rate: number;
   unitCount: number;
@@ -66,5 +68,7 @@ export function calculateFegliOptionB(
 
 export function calculateFegliOptionC(rules: FegliRules, age: number, multiple: number): FegliCost {
   const coverage = multiple * dollarsToCents(rules.optionCSpouseCoveragePerMultiple);
-  return calculateOptionCost(rules.optionCBiweeklyPerMultiple, age, multiple, coverage);
+  const cost = calculateOptionCost(rules.optionCBiweeklyPerMultiple, age, multiple, coverage);
+  cost.childCoverage = dollarsToCents(multiple * rules.optionCChildCoveragePerMultiple);
+  return cost;
 }

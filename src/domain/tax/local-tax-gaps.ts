@@ -24,13 +24,13 @@ function findGapCode(
     side === 'home'
       ? stateCode === 'MD' || stateCode === 'IN'
       : stateCode === 'IN' && location.homeStateCode !== 'IN';
-  // Every county of these states has a tax, so a typed 0 does not close the gap.
-  if (needsCounty && jurisdictions.length === 0 && !typedLocalPercent) return 'county_required';
-  if (typedLocalPercent !== undefined) return undefined;
-  if (stateCode === 'OH' && !jurisdictions.some(({ group }) => group.type === 'city'))
-    return 'unlisted_ohio_town';
-  if (stateCode === 'PA' && jurisdictions.length === 0) return 'pennsylvania_municipality_required';
-  return undefined;
+  // Nearly every address in these states is taxed, so a typed 0 does not close the gap.
+  if (jurisdictions.length === 0 && !typedLocalPercent) {
+    if (needsCounty) return 'county_required';
+    if (stateCode === 'PA') return 'pennsylvania_municipality_required';
+  }
+  const hasCity = jurisdictions.some(({ group }) => group.type === 'city');
+  return stateCode === 'OH' && !hasCity && typedLocalPercent === undefined ? 'unlisted_ohio_town' : undefined;
 }
 
 /** The local taxes that are probably owed but that `location` does not identify. */

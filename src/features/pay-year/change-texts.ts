@@ -1,7 +1,7 @@
 import type { NetChange, NetChangeReason } from '@/domain/paycheck/net-changes';
 import type { Paycheck } from '@/domain/paycheck/paycheck';
 
-function describeReason(reason: NetChangeReason, { position, years }: Paycheck): string {
+function describeReason(reason: NetChangeReason, { position, years, tsp }: Paycheck): string {
   const descriptions: Record<NetChangeReason, string> = {
     step_increase: `Step ${position.step} pay starts`,
     new_pay_table: `${years.payTable} pay rates start`,
@@ -13,7 +13,7 @@ function describeReason(reason: NetChangeReason, { position, years }: Paycheck):
     additional_medicare: 'Additional Medicare tax applies',
     tsp_limit_reached: 'TSP reaches its yearly limit',
     tsp_stops: 'TSP contributions stop',
-    roth_catch_up: 'TSP catch-up goes to Roth',
+    roth_catch_up: tsp.traditional > 0 ? 'TSP catch-up starts, as Roth' : 'All TSP is now Roth catch-up',
     tsp_election: 'Your current TSP election starts',
     account_limit: 'An FSA or HSA is at its yearly limit',
     fehb_premium: 'The new health premium starts',

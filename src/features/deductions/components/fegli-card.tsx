@@ -24,9 +24,14 @@ export function FegliCard({ draft }: DraftProps) {
   const formatRuleAmount = (dollars: number) => formatDollars(dollarsToCents(dollars));
 
   /** The coverage and cost of an elected part, or else `description`. */
-  function describeCoverage(kind: FegliLine['kind'], description: string, insured = 'of coverage') {
+  function describeCoverage(kind: FegliLine['kind'], description: string) {
     const cost = findLine(draft.paycheck, kind)?.cost;
-    return cost ? `${formatDollars(cost.coverage)} ${insured} · ${formatMoney(cost.premium)}` : description;
+    if (!cost) return description;
+    const coverage =
+      cost.childCoverage === undefined
+        ? `${formatDollars(cost.coverage)} of coverage`
+        : `${formatDollars(cost.coverage)} for a spouse\n${formatDollars(cost.childCoverage)} for each child`;
+    return `${coverage}\n${formatMoney(cost.premium)} a paycheck`;
   }
 
   return (
@@ -68,11 +73,7 @@ export function FegliCard({ draft }: DraftProps) {
           />
           <StepperRow
             label="Option C"
-            subtitle={describeCoverage(
-              'fegli_option_c',
-              'For your spouse and children',
-              'for a spouse, half for each child',
-            )}
+            subtitle={describeCoverage('fegli_option_c', 'For your spouse and children')}
             value={fegli.optionCMultiple}
             maximum={MAXIMUM_FEGLI_MULTIPLE}
             formatValue={formatMultiple}
