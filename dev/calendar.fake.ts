@@ -1,6 +1,6 @@
 import type { CalendarEvent, CalendarService } from '@/services/calendar';
 
-export interface FakeCalendarService extends CalendarService {
+interface FakeCalendarService extends CalendarService {
   isPermissionGranted: boolean;
   isCalendarHidden: boolean;
   /** `createEvent` rejects once the calendar holds this many events; null disables the failure. */

@@ -116,7 +116,15 @@ export const scenes: Scene[] = [
   createExportScene('export-error', 'The export stopped', { calendarFailsMidway: true }),
 
   { name: 'leave-empty', path: 'leave', premium },
-  { name: 'leave-filled', ...leave, premium, height: 1900 },
+  { name: 'leave-filled', ...leave, premium, height: 2300 },
+  {
+    name: 'leave-sick',
+    ...leave,
+    premium,
+    sample: 'applicant',
+    height: 1900,
+    prepare: (page) => press(page, 'Sick leave', 'Why this result'),
+  },
   { name: 'leave-lapsed', ...leave, premium: 'lapsed' },
   {
     name: 'leave-error',

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { formatMonthYear, MONTH_NAMES } from '@/components/format';
-import { Column, Row } from '@/components/ui';
-import { Chip } from '@/components/ui/chip';
+import { Chip, Column, Row } from '@/components/ui';
 import { createCivilDate, getYear, type CivilDate } from '@/domain/dates/civil-date';
 import { spacing } from '@/theme';
 

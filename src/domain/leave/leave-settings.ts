@@ -13,8 +13,6 @@ const startingBalanceSchema = z.object({
   periodEndDate: civilDateSchema,
 });
 
-export type StartingBalance = z.infer<typeof startingBalanceSchema>;
-
 export const leaveSettingsSchema = z.object({
   annual: startingBalanceSchema.nullable(),
   sick: startingBalanceSchema.nullable(),

@@ -5,7 +5,7 @@ import type { DayMark } from '../schedule/day-mark';
 import { getFederalRules } from '../tables/selectors';
 import { getNextAccrualTier, type LeaveContext } from './accrual';
 import { DEFAULT_LEAVE_SETTINGS, getPeriodEndOnOrBefore, type LeaveSettings } from './leave-settings';
-import { getLeaveBalance, getUseOrLose, listLedgerRows } from './ledger';
+import { getLeaveBalance, getLeaveOutlook, getUseOrLose, listLedgerRows, sumLedgerChanges } from './ledger';
 
 const END_OF_LEAVE_YEAR_2026 = '2027-01-09';
 const END_OF_LEAVE_YEAR_2027 = '2028-01-08';
@@ -95,6 +95,24 @@ describe('balances', () => {
     expect(
       getLeaveBalance(createContext('2020-06-01', { annual: aboveCeiling }), 'annual', '2027-01-10'),
     ).toBe(240);
+  });
+
+  it('totals the changes since the starting balance', () => {
+    const context = createContext('2020-06-01', { annual: aboveCeiling }, [
+      createTestMark('2027-01-12', 'annual'),
+    ]);
+    expect(sumLedgerChanges(context, 'annual', '2027-02-07')).toEqual({
+      earnedHours: 12,
+      usedHours: 8,
+      forfeitedHours: 60,
+    });
+  });
+
+  it('counts only later marks in the leave year as planned', () => {
+    const marks = ['2027-01-12', '2027-06-01', '2028-02-01'].map((date) => createTestMark(date, 'annual'));
+    expect(getLeaveOutlook(createContext('2020-06-01', {}, marks), 'annual', '2027-01-12').plannedHours).toBe(
+      8,
+    );
   });
 
   it('applies no ceiling to sick leave', () => {

@@ -91,6 +91,18 @@ export function getUseOrLose(context: LeaveContext, date: CivilDate): UseOrLose 
   };
 }
 
+/** The total changes between the starting balance and the end of `date`. */
+export function sumLedgerChanges(context: LeaveContext, kind: LeaveKind, date: CivilDate) {
+  const rows = listLedgerRows(context, kind, date);
+  const sumColumn = (column: Exclude<keyof LedgerRow, 'period'>) =>
+    roundHours(rows.reduce((total, row) => total + row[column], 0));
+  return {
+    earnedHours: sumColumn('earnedHours'),
+    usedHours: sumColumn('usedHours'),
+    forfeitedHours: sumColumn('forfeitedHours'),
+  };
+}
+
 /** The rows of leave year `year` that follow the starting balance. */
 export function listLeaveYearRows(context: LeaveContext, kind: LeaveKind, year: number): LedgerRow[] {
   return listLedgerRows(context, kind, getLeaveYear(year).endDate).filter(

@@ -5,7 +5,7 @@ import { isLeaveKind, type DayMark } from './day-mark';
 import { getShiftEndMinute, type Shift } from './wheel';
 import type { WorkCalendar } from './work-calendar';
 
-export const MAX_EXPORT_DAYS = 731;
+const MAX_EXPORT_DAYS = 731;
 
 export type ExportItem = { date: CivilDate } & (
   | { category: 'shifts'; shift: Shift; startTime: Date; endTime: Date }
@@ -18,7 +18,7 @@ export type ExportItem = { date: CivilDate } & (
 
 export type ExportCategory = ExportItem['category'];
 
-export interface ExportRange {
+interface ExportRange {
   startDate: CivilDate;
   endDate: CivilDate;
 }

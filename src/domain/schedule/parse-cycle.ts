@@ -5,7 +5,7 @@ export type CycleParseError =
   | { code: 'cycle_too_long'; dayCount: number | null }
   | { code: 'cycle_unknown_code'; text: string };
 
-export type CycleParseResult = { cycle: string[] } | { error: CycleParseError };
+type CycleParseResult = { cycle: string[] } | { error: CycleParseError };
 
 /** Longer than any spelling of a 56-day cycle. */
 const MAX_TEXT_LENGTH = 4000;

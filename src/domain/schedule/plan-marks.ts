@@ -5,7 +5,7 @@ import { getChargeableHours, listLeaveCharges, sumLeaveHours } from './leave-cha
 import { MAX_SHIFT_HOURS } from './wheel';
 import type { WorkCalendar } from './work-calendar';
 
-export const MAX_MARK_RANGE_DAYS = 366;
+const MAX_MARK_RANGE_DAYS = 366;
 
 export interface MarkRequest {
   kind: MarkKind;
@@ -23,7 +23,7 @@ export type MarkPlanError =
   | { code: 'no_workdays' | 'already_on_leave' | 'already_holiday' }
   | { code: 'hours_above_schedule'; availableHours: number };
 
-export type MarkPlan = { marks: Omit<DayMark, 'id'>[]; totalHours: number } | { error: MarkPlanError };
+type MarkPlan = { marks: Omit<DayMark, 'id'>[]; totalHours: number } | { error: MarkPlanError };
 
 /** The most hours that a mark of the requested kind can have on `date`; null when the day cannot take one. */
 function getAvailableHours(calendar: WorkCalendar, request: MarkRequest, date: CivilDate): number | null {

@@ -8,8 +8,9 @@ import {
 import { resolvePremiumRates } from '../pay/hourly-rates';
 import { positionSchema } from '../pay/position';
 import { getFederalRules, getPayTableForYear } from '../tables/selectors';
+import { createWheelPattern } from './pattern';
 import { getPremiumHours } from './premium-hours';
-import { summarizeWheel } from './wheel-summary';
+import { listCommonDaysOff, summarizeWheel } from './wheel-summary';
 
 const rules = getFederalRules(bundledTables, 2026).pay;
 const position = positionSchema.parse({ grade: 11, step: 1, localityCode: 'RUS' });
@@ -82,6 +83,13 @@ describe('getPremiumHours', () => {
       night: 63,
       sunday: 8,
     });
+  });
+});
+
+describe('listCommonDaysOff', () => {
+  it('lists the days on which no wheel has a shift', () => {
+    const patterns = ['DD--', '-DD-'].map((notation) => createWheelPattern(createTestWheel(notation)));
+    expect(listCommonDaysOff(patterns, '2027-01-10').slice(0, 2)).toEqual(['2027-01-13', '2027-01-17']);
   });
 });
 

@@ -15,7 +15,7 @@ import type { Pattern } from './pattern';
 import { getShiftEndMinute, MINUTES_PER_DAY, MINUTES_PER_HOUR, type Shift } from './wheel';
 import type { WorkCalendar } from './work-calendar';
 
-export type PremiumHourRules = Pick<FederalRules['pay'], 'nightStartHour' | 'nightEndHour' | 'biweeklyHours'>;
+type PremiumHourRules = Pick<FederalRules['pay'], 'nightStartHour' | 'nightEndHour' | 'biweeklyHours'>;
 
 /** Longer shifts are firefighter tours, which have their own pay system (5 U.S.C. 5545b). */
 export const MAX_PREMIUM_SHIFT_HOURS = 12;

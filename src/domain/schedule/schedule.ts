@@ -10,8 +10,6 @@ const weekdayOffsetSchema = z.int().refine((offset) => WEEKDAY_OFFSETS.includes(
 /** One day's shift, changed without changing the pattern. It applies only while `patternId` is in use. */
 const shiftSwapSchema = z.object({ patternId: z.string(), date: civilDateSchema, shiftCode: z.string() });
 
-export type ShiftSwap = z.infer<typeof shiftSwapSchema>;
-
 export const scheduleSchema = z.object({
   type: z.enum(['r58', 'aws410', 'aws549', 'wheel']),
   /** The day off of 4×10: 1 (Monday) to 5 (Friday). */

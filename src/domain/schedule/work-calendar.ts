@@ -6,7 +6,7 @@ import { createPattern, getPatternShift, type Pattern } from './pattern';
 import { DEFAULT_SCHEDULE, type Schedule } from './schedule';
 import { OFF_CODE, type Shift, type Wheel } from './wheel';
 
-export interface WorkCalendarInput {
+interface WorkCalendarInput {
   schedule: Schedule;
   wheels: readonly Wheel[];
   marks: readonly DayMark[];

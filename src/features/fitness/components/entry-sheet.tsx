@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import {
   Button,
+  Chip,
+  ChipGroup,
   DateField,
   Notice,
   NumberField,
@@ -9,9 +11,8 @@ import {
   showToast,
   TextField,
   useFieldErrors,
+  type SheetDraft,
 } from '@/components/ui';
-import { Chip, ChipGroup } from '@/components/ui/chip';
-import type { SheetDraft } from '@/components/ui/use-sheet-draft';
 import {
   fitnessEntrySchema,
   getFitnessWeek,

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { formatDateRange } from '@/components/calendar/schedule-text';
 import { ColumnChart } from '@/components/charts';
-import { formatMonthDay } from '@/components/format';
 import { Card, CardHeader, Text } from '@/components/ui';
+import { getDayOfMonth, getMonth } from '@/domain/dates/civil-date';
 import { listRecentWeeks, type FitnessEntry } from '@/domain/fitness/fitness';
 import { useToday } from '@/store/clock';
 
@@ -31,7 +31,7 @@ export function WeeklyChart({
       <Text variant="caption" color="textMuted">{`${selectionText} · dashed line: your allowance`}</Text>
       <ColumnChart
         columns={weeks.map(({ startDate, totalMinutes }) => ({
-          label: formatMonthDay(startDate),
+          label: `${getMonth(startDate)}/${getDayOfMonth(startDate)}`,
           values: [Math.min(totalMinutes, allowanceMinutes), Math.max(0, totalMinutes - allowanceMinutes)],
         }))}
         tones={['success', 'warning']}

@@ -1,5 +1,4 @@
-import { Button, Card, EmptyState, Footnote, Screen, StepperRow } from '@/components/ui';
-import { useSheetDraft } from '@/components/ui/use-sheet-draft';
+import { Button, Card, EmptyState, Footnote, Screen, StepperRow, useSheetDraft } from '@/components/ui';
 import { MAX_WEEKLY_ALLOWANCE_MINUTES, type FitnessEntry } from '@/domain/fitness/fitness';
 import { useToday } from '@/store/clock';
 import { createId } from '@/store/create-id';

@@ -1,12 +1,13 @@
 import { formatHours } from '@/components/calendar/schedule-text';
 import { formatDate } from '@/components/format';
-import { Card, DateField, NumberField, SelectField } from '@/components/ui';
+import { ServiceDateField } from '@/components/position/profile-date-fields';
+import { Card, Notice, NumberField, SelectField } from '@/components/ui';
 import type { CivilDate } from '@/domain/dates/civil-date';
 import { getPayPeriodStart } from '@/domain/dates/pay-periods';
 import { getAccrualTier, getNextAccrualTier, type LeaveContext } from '@/domain/leave/accrual';
 import { MAX_BALANCE_HOURS } from '@/domain/leave/leave-settings';
 import { useToday } from '@/store/clock';
-import { updateProfile } from '@/store/profile';
+import { updateProfile, useProfile } from '@/store/profile';
 import { updateLeaveSettings } from '@/store/trackers/leave';
 
 function describeAccrual(context: LeaveContext, today: CivilDate): string {
@@ -18,21 +19,23 @@ function describeAccrual(context: LeaveContext, today: CivilDate): string {
     : `${rateText}.`;
 }
 
-export function ServiceDateField({ context }: { context: LeaveContext }) {
+export function AccrualDateField({ context }: { context: LeaveContext }) {
   const today = useToday();
-  const { serviceComputationDate } = context;
+  const profile = useProfile();
+  const isRateKnown =
+    context.serviceComputationDate !== null || context.settings.annualHoursPerPeriod !== null;
   return (
-    <DateField
-      label="Service computation date"
-      hint={
-        serviceComputationDate
-          ? describeAccrual(context, today)
-          : 'It’s in box 31 of your SF-50, and sets how fast you earn annual leave.'
-      }
-      value={serviceComputationDate ?? undefined}
-      maximumDate={today}
-      onChange={(date) => updateProfile({ serviceComputationDate: date })}
-    />
+    <>
+      <ServiceDateField profile={profile} onChange={updateProfile} />
+      <Notice
+        tone={isRateKnown ? 'accent' : 'warning'}
+        message={
+          isRateKnown
+            ? describeAccrual(context, today)
+            : 'Add this date to get your own rate. Until then, annual leave is counted at the lowest one.'
+        }
+      />
+    </>
   );
 }
 
@@ -51,7 +54,7 @@ export function AccrualSettings({
   }));
   return (
     <Card>
-      {hasServiceDateField && <ServiceDateField context={context} />}
+      {hasServiceDateField && <AccrualDateField context={context} />}
       <SelectField<number | null>
         label="Annual leave rate"
         description="Choose a rate only if your statement shows a different one."

@@ -1,6 +1,13 @@
 import { formatDate } from '@/components/format';
-import { Button, DateField, NumberField, Sheet, showToast, useFieldErrors } from '@/components/ui';
-import type { SheetDraft } from '@/components/ui/use-sheet-draft';
+import {
+  Button,
+  DateField,
+  NumberField,
+  Sheet,
+  showToast,
+  useFieldErrors,
+  type SheetDraft,
+} from '@/components/ui';
 import type { CivilDate } from '@/domain/dates/civil-date';
 import { getPayPeriod } from '@/domain/dates/pay-periods';
 import { getPeriodEndOnOrBefore, MAX_BALANCE_HOURS, MIN_BALANCE_HOURS } from '@/domain/leave/leave-settings';

@@ -5,30 +5,28 @@ import { formatHours, formatShortHours, MARK_STYLES } from '@/components/calenda
 import { formatDate } from '@/components/format';
 import {
   Card,
-  Disclosure,
   EmptyState,
   ListGroup,
   ListRow,
   Screen,
   SectionHeader,
   SegmentedControl,
-  Text,
+  useSheetDraft,
 } from '@/components/ui';
-import { useSheetDraft } from '@/components/ui/use-sheet-draft';
 import { addDays } from '@/domain/dates/civil-date';
 import { getNextPayday } from '@/domain/dates/pay-dates';
 import { DAYS_PER_PAY_PERIOD } from '@/domain/dates/pay-periods';
-import type { LeaveContext } from '@/domain/leave/accrual';
 import { getLeaveBalance } from '@/domain/leave/ledger';
 import type { LeaveKind } from '@/domain/schedule/day-mark';
 import { useToday } from '@/store/clock';
 import { useProfile } from '@/store/profile';
 import { useLeaveBalances, useLeaveContext, useUseOrLose } from '@/store/trackers/leave';
 
-import { AccrualSettings, ServiceDateField } from '../components/accrual-settings';
+import { AccrualDateField, AccrualSettings } from '../components/accrual-settings';
 import { BalanceCard } from '../components/balance-card';
 import { BalanceSheet, type BalanceDraft } from '../components/balance-sheet';
 import { FutureBalanceCard } from '../components/future-balance-card';
+import { LeaveExplanation } from '../components/leave-explanation';
 import { LedgerCard } from '../components/ledger-card';
 import { UseOrLoseCard } from '../components/use-or-lose-card';
 
@@ -36,22 +34,6 @@ const KIND_OPTIONS = (['annual', 'sick'] as const).map((value) => ({
   value,
   label: MARK_STYLES[value].label,
 }));
-
-function listAssumptions({ rules }: LeaveContext): string[] {
-  const tierTexts = rules.annualAccrualTiers.map(
-    ({ minimumServiceYears, hoursPerPeriod, lastPeriodHours }) => {
-      const lastPeriodText =
-        lastPeriodHours === hoursPerPeriod ? '' : ` (${lastPeriodHours} in the year’s last period)`;
-      return `${formatHours(hoursPerPeriod)}${lastPeriodText} ${minimumServiceYears ? `after ${minimumServiceYears} years` : 'at first'}`;
-    },
-  );
-  return [
-    'Your balance is the one from your statement, plus what you earned in each pay period that has ended since, minus the leave marked on your calendar.',
-    `Each pay period earns annual leave of ${tierTexts.join(', ')}. Sick leave is always ${formatHours(rules.sickHoursPerPeriod)}, with no ceiling.`,
-    'Days off and holidays are never charged. Annual leave above your ceiling is lost when a new leave year starts.',
-    'This assumes full-time work with no unpaid leave. If your statement differs, correct the balances from it.',
-  ];
-}
 
 export function LeaveTrackerScreen() {
   const navigation = useNavigation();
@@ -112,7 +94,7 @@ export function LeaveTrackerScreen() {
           <BalanceCard context={context} kind={kind} balanceHours={balanceHours} />
           {asksForServiceDate && (
             <Card>
-              <ServiceDateField context={context} />
+              <AccrualDateField context={context} />
             </Card>
           )}
           {kind === 'annual' && useOrLose && (
@@ -134,13 +116,7 @@ export function LeaveTrackerScreen() {
             />
           </ListGroup>
           <AccrualSettings context={context} hasServiceDateField={!asksForServiceDate} />
-          <Disclosure title="How this is worked out">
-            {listAssumptions(context).map((assumption) => (
-              <Text key={assumption} variant="caption" color="textMuted">
-                {assumption}
-              </Text>
-            ))}
-          </Disclosure>
+          <LeaveExplanation context={context} kind={kind} balanceHours={balanceHours} />
         </>
       )}
       <BalanceSheet sheet={balanceSheet} />

@@ -1,7 +1,6 @@
 import { formatHours, formatShiftName, SHIFT_TONES } from '@/components/calendar/schedule-text';
 import { formatWeekdayDate } from '@/components/format';
-import { SectionHeader, SelectField } from '@/components/ui';
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import { Chip, ChipGroup, SectionHeader, SelectField } from '@/components/ui';
 import { listInLieuChoices, type CalendarDay } from '@/domain/schedule/calendar-days';
 import { OFF_CODE, type Shift } from '@/domain/schedule/wheel';
 import type { WorkCalendar } from '@/domain/schedule/work-calendar';

@@ -1,6 +1,5 @@
 import { formatHours, MARK_STYLES } from '@/components/calendar/schedule-text';
-import { Column, IconButton, ListGroup, ListRow, Row, SectionHeader } from '@/components/ui';
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import { Chip, ChipGroup, Column, IconButton, ListGroup, ListRow, Row, SectionHeader } from '@/components/ui';
 import type { CalendarDay } from '@/domain/schedule/calendar-days';
 import { MARK_KINDS, type DayMark, type MarkKind } from '@/domain/schedule/day-mark';
 

@@ -1,8 +1,7 @@
 import { MARK_STYLES } from '@/components/calendar/schedule-text';
 import { formatCount, formatLongDate } from '@/components/format';
 import { usePremiumAction } from '@/components/premium/use-premium-action';
-import { Button, Sheet, showToast } from '@/components/ui';
-import type { SheetDraft } from '@/components/ui/use-sheet-draft';
+import { Button, Sheet, showToast, type SheetDraft } from '@/components/ui';
 import { countDaysBetween, type CivilDate } from '@/domain/dates/civil-date';
 import type { PayrollProvider } from '@/domain/dates/pay-dates';
 import { DAYS_PER_PAY_PERIOD, getPayPeriod } from '@/domain/dates/pay-periods';

@@ -2,8 +2,16 @@ import { useMemo } from 'react';
 
 import { formatHours, MARK_STYLES } from '@/components/calendar/schedule-text';
 import { formatCount } from '@/components/format';
-import { Button, DateField, Notice, NumberField, TextField, useFieldErrors } from '@/components/ui';
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  DateField,
+  Notice,
+  NumberField,
+  TextField,
+  useFieldErrors,
+} from '@/components/ui';
 import { addDays } from '@/domain/dates/civil-date';
 import {
   isLeaveKind,

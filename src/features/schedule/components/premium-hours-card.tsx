@@ -47,14 +47,7 @@ export function PremiumHoursCard({ calendar }: { calendar: WorkCalendar }) {
           onPress={() =>
             navigation.navigate('Tabs', {
               screen: 'Calculator',
-              params: {
-                premiumHours: {
-                  nightHours: hours.night,
-                  sundayHours: hours.sunday,
-                  holidayHours: hours.holiday,
-                  periodStartDate: period.startDate,
-                },
-              },
+              params: { extraHours: hours, periodStartDate: period.startDate },
             })
           }
         />

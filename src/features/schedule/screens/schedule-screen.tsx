@@ -3,8 +3,7 @@ import { useState } from 'react';
 
 import { MonthCalendar } from '@/components/calendar/month-calendar';
 import { usePremiumAction } from '@/components/premium/use-premium-action';
-import { Button, IconButton, ListGroup, ListRow, Notice, Screen } from '@/components/ui';
-import { useSheetDraft } from '@/components/ui/use-sheet-draft';
+import { Button, IconButton, ListGroup, ListRow, Notice, Screen, useSheetDraft } from '@/components/ui';
 import type { CivilDate } from '@/domain/dates/civil-date';
 import { getMonthStart } from '@/domain/schedule/calendar-days';
 import { useToday } from '@/store/clock';

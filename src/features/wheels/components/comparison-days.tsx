@@ -12,7 +12,7 @@ import type { Shift, Wheel } from '@/domain/schedule/wheel';
 import { isCommonDayOff, SUMMARY_DAY_COUNT } from '@/domain/schedule/wheel-summary';
 import { useTheme, type ColorName } from '@/theme';
 
-import { TABLE_MAXIMUM_FONT_SCALE, TableCell, TableRow, useTableFontScale } from './comparison-table';
+import { TABLE_MAXIMUM_FONT_SCALE, TableCell, TableRow, useTableFontScale } from './wheel-table';
 
 const ROW_HEIGHT = 30;
 const INITIAL_ROW_COUNT = 18;

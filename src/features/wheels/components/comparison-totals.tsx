@@ -4,7 +4,7 @@ import type { Wheel } from '@/domain/schedule/wheel';
 import type { WheelSummary } from '@/domain/schedule/wheel-summary';
 import { createStyles, spacing } from '@/theme';
 
-import { TABLE_MAXIMUM_FONT_SCALE, TableCell, TableRow } from './comparison-table';
+import { TABLE_MAXIMUM_FONT_SCALE, TableCell, TableRow } from './wheel-table';
 
 interface Measure {
   label: string;
@@ -94,7 +94,8 @@ export function ComparisonTotals({ wheels, summaries, isCompact }: ComparisonTot
             {cells.map(({ text, isHighest }, index) => (
               <TableCell key={index}>
                 <Text
-                  variant="strong"
+                  variant="caption"
+                  weight="bold"
                   color={isHighest ? 'success' : 'text'}
                   align="center"
                   maxFontSizeMultiplier={TABLE_MAXIMUM_FONT_SCALE}

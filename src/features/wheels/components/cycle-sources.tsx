@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { formatCount } from '@/components/format';
-import { Button, Card, Column, Sheet, showToast, Text, TextField } from '@/components/ui';
-import { Chip, ChipGroup } from '@/components/ui/chip';
+import { Button, Card, Chip, ChipGroup, Column, Sheet, showToast, Text, TextField } from '@/components/ui';
 import { parseCycle } from '@/domain/schedule/parse-cycle';
 import { isBuiltInShiftCode, type Shift } from '@/domain/schedule/wheel';
 import { WHEEL_TEMPLATES, type WheelTemplate } from '@/domain/schedule/wheel-templates';
@@ -29,7 +28,7 @@ function PasteForm({
       <TextField
         label="Cycle"
         multiline
-        autoFocus
+
         autoCapitalize="characters"
         autoCorrect={false}
         placeholder="D D N N off off"

@@ -1,9 +1,18 @@
 import { useState } from 'react';
 
 import { formatShiftTimes, formatTime, SHIFT_TONES } from '@/components/calendar/schedule-text';
-import { AdaptiveRow, Button, Column, Field, NumberField, TextField, useFieldErrors } from '@/components/ui';
-import { Chip, ChipGroup } from '@/components/ui/chip';
-import { useParsedText } from '@/components/ui/use-parsed-text';
+import {
+  AdaptiveRow,
+  Button,
+  Chip,
+  ChipGroup,
+  Column,
+  Field,
+  NumberField,
+  TextField,
+  useFieldErrors,
+  useParsedText,
+} from '@/components/ui';
 import { parseTime } from '@/domain/input/parse-time';
 import {
   isBuiltInShiftCode,

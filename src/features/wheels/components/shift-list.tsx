@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatShiftTimes, formatShortHours, SHIFT_TONES } from '@/components/calendar/schedule-text';
-import { ListGroup, ListRow, Sheet, showToast, Text } from '@/components/ui';
-import { useSheetDraft } from '@/components/ui/use-sheet-draft';
+import { ListGroup, ListRow, Sheet, showToast, Text, useSheetDraft } from '@/components/ui';
 import {
   MAX_SHIFT_COUNT,
   MINUTES_PER_HOUR,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatCount, formatWeekdayDate } from '@/components/format';
 import {
   Button,
+  Chip,
   Column,
   Footnote,
   IconButton,
@@ -18,7 +19,6 @@ import {
   Text,
   useIsLargeText,
 } from '@/components/ui';
-import { Chip } from '@/components/ui/chip';
 import type { CivilDate } from '@/domain/dates/civil-date';
 import { createWheelPattern, type Pattern } from '@/domain/schedule/pattern';
 import { MAX_PREMIUM_SHIFT_HOURS } from '@/domain/schedule/premium-hours';
@@ -28,7 +28,7 @@ import { wheelsRecord } from '@/store/schedule/schedule';
 import { spacing } from '@/theme';
 
 import { ComparisonDays } from '../components/comparison-days';
-import { ComparisonTable } from '../components/comparison-table';
+import { WheelTable } from '../components/wheel-table';
 import { ComparisonTotals } from '../components/comparison-totals';
 import { NoWheels } from '../components/no-wheels';
 import { useAddWheel } from '../hooks/use-add-wheel';
@@ -110,7 +110,7 @@ export function WheelComparisonScreen() {
         />
       </Row>
       <Column fill gap={spacing.xs} style={{ paddingBottom: insets.bottom + spacing.xs }}>
-        <ComparisonTable
+        <WheelTable
           wheels={wheels}
           onPressWheel={({ id }) => navigation.navigate('WheelEditor', { wheelId: id })}
         >
@@ -124,7 +124,7 @@ export function WheelComparisonScreen() {
               <ComparisonTotals isCompact={false} wheels={wheels} summaries={summaries} />
             </ScrollView>
           )}
-        </ComparisonTable>
+        </WheelTable>
         <Row gap={0}>
           <Column fill>
             <Footnote>{describeCommonDaysOff(patterns, today)}</Footnote>

@@ -31,7 +31,7 @@ import { WHEEL_LIMIT_MESSAGE } from '../wheel-errors';
 
 function describeWheel(wheel: Wheel): string {
   const hours = formatNumber(getHoursPerPayPeriod(createWheelPattern(wheel)), 1);
-  return `${formatCount(wheel.cycle.length, 'day')} · ${hours} hours a pay period`;
+  return `${formatCount(wheel.cycle.length, 'day')} · ${hours} h a pay period`;
 }
 
 function WheelCard({ wheel, isInUse, onPress }: { wheel: Wheel; isInUse: boolean; onPress: () => void }) {

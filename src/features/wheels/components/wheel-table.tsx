@@ -42,7 +42,7 @@ export function TableRow({ label, children, background = 'card', accessibilityLa
   const styles = useStyles();
   const backgroundColor = useTheme().colors[background];
   const layout = useContext(TableLayoutContext);
-  if (!layout) throw new Error('TableRow requires a ComparisonTable ancestor');
+  if (!layout) throw new Error('TableRow requires a WheelTable ancestor');
   const { labelWidth, scrollOffset } = layout;
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
   return (
@@ -71,14 +71,14 @@ export function TableCell({ children }: { children: ReactNode }) {
   return <View style={useStyles().cell}>{children}</View>;
 }
 
-interface ComparisonTableProps {
+interface WheelTableProps {
   wheels: readonly Wheel[];
   onPressWheel: (wheel: Wheel) => void;
   /** The rows, which scroll vertically below the pinned header. */
   children: ReactNode;
 }
 
-export function ComparisonTable({ wheels, onPressWheel, children }: ComparisonTableProps) {
+export function WheelTable({ wheels, onPressWheel, children }: WheelTableProps) {
   const styles = useStyles();
   const fontScale = useTableFontScale();
   const [viewportWidth, setViewportWidth] = useState(0);
