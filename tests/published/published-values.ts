@@ -7,7 +7,7 @@ const VALUES_DIRECTORY = path.resolve(
   process.env.PUBLISHED_VALUES_DIRECTORY || path.join(__dirname, 'values'),
 );
 
-export interface PublishedCase<Input = never, Expected = Record<string, unknown>> {
+interface PublishedCase<Input = never, Expected = Record<string, unknown>> {
   id: string;
   kind: string;
   input: Input;

@@ -71,4 +71,29 @@ export const scenes: Scene[] = [
     path: 'pay-year',
     prepare: (page) => press(page, /^Fri, Oct 9/, /^Federal income tax/),
   },
+  {
+    name: 'explanation-state',
+    path: 'calculator',
+    sample: 'maryland',
+    prepare: (page) => press(page, /^Maryland income tax/),
+  },
+  {
+    name: 'explanation-local',
+    path: 'calculator',
+    sample: 'maryland',
+    prepare: (page) => press(page, /^Montgomery County tax/),
+  },
+  {
+    name: 'explanation-fegli',
+    path: 'calculator',
+    sample: 'nearRetirement',
+    prepare: (page) => press(page, /^FEGLI Option B/),
+  },
+  { name: 'explanation-salary', path: 'calculator', prepare: (page) => press(page, /^Salary/) },
+  {
+    name: 'explanation-year',
+    path: 'calculator',
+    sample: 'nearRetirement',
+    prepare: (page) => press(page, 'Year', /^Traditional TSP/),
+  },
 ];

@@ -19,8 +19,7 @@ const NIGHT_HOURS_PER_PAY_PERIOD = 14 * 12;
 /** Two shifts can touch each of two Sundays, and a pay period has at most two holidays and a declared one. */
 const MAXIMUM_SUNDAY_OR_HOLIDAY_HOURS = 48;
 
-export type ExtraHoursError =
-  { code: 'not_a_number' | 'negative' } | { code: 'too_many'; maximumHours: number };
+type ExtraHoursError = { code: 'not_a_number' | 'negative' } | { code: 'too_many'; maximumHours: number };
 
 export function hasExtraHours(hours: ExtraHours): boolean {
   return hours.overtime > 0 || hours.sunday > 0 || hours.night > 0 || hours.holiday > 0;

@@ -5,7 +5,7 @@ import type { Position } from './position';
 import { scaleSalaryOverride } from './salary';
 
 /** The table after a raise of every base rate by `raisePercent`. Locality percentages and the cap stay. */
-export function raisePayTable(payTable: PayTable, raisePercent: number): PayTable {
+function raisePayTable(payTable: PayTable, raisePercent: number): PayTable {
   const raiseRate = (dollars: number) => roundHalfUp(dollars * (1 + raisePercent / 100));
   const raiseGrid = (grid: PayTable['baseRates']) =>
     grid.map((rates) => rates.map(raiseRate)) as PayTable['baseRates'];

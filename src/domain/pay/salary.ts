@@ -61,7 +61,7 @@ export function resolvePayScale(payTable: PayTable, position: Position): PayScal
   };
 }
 
-export function getBaseRate(baseRates: PayTable['baseRates'], grade: number, step: number): Cents {
+function getBaseRate(baseRates: PayTable['baseRates'], grade: number, step: number): Cents {
   const dollars = baseRates[grade - 1]?.[step - 1];
   if (dollars === undefined) throw new RangeError(`No base rate exists for grade ${grade}, step ${step}.`);
   return (dollars * 100) as Cents;
@@ -72,7 +72,7 @@ function getPercentOfRate(rate: number, percent: number): Cents {
 }
 
 /** The uncapped rate of one special rate table, or undefined when it does not cover `grade` and `step`. */
-export function calculateSpecialRate(
+function calculateSpecialRate(
   { payTable, locality, baseRates }: PayScale,
   table: SpecialRateTable,
   grade: number,

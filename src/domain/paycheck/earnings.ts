@@ -8,7 +8,7 @@ import type { Salary } from '../pay/salary';
 import type { EarningsLine, PremiumLine } from './lines';
 import type { PaycheckContext } from './paycheck';
 
-export interface Earnings {
+interface Earnings {
   lines: EarningsLine[];
   hourlyRate: Cents;
   gross: Cents;

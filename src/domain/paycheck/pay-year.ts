@@ -76,7 +76,7 @@ export function getMonthlyAverage(yearlyAmount: Cents): Cents {
 }
 
 /** Consecutive paychecks in which a line has the same amount. */
-export interface LineRun {
+interface LineRun {
   firstPayDate: CivilDate;
   paycheckCount: number;
   amount: Cents;

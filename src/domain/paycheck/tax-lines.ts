@@ -134,7 +134,7 @@ function addLocalLines(lines: DeductionLine[], context: PaycheckContext, federal
   }
 }
 
-export interface Taxes {
+interface Taxes {
   lines: DeductionLine[];
   ficaWages: Cents;
   /** Social Security, Medicare and FERS. */

@@ -25,7 +25,7 @@ export interface AnnualTaxInput {
   isPrivateEmployer?: boolean;
 }
 
-export interface AnnualTax {
+interface AnnualTax {
   federal: Cents;
   socialSecurity: Cents;
   medicare: Cents;

@@ -1,7 +1,7 @@
 import type { Brackets } from '../tables/common-schemas';
 import { selectRow } from '../tables/selectors';
 
-export interface BracketTax {
+interface BracketTax {
   /** In cents, not rounded. */
   fractionalTax: number;
   marginalRate: number;

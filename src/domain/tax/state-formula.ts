@@ -11,7 +11,7 @@ import type {
 import { calculateTaxableWages, type TaxableWages, type Wages } from './wages';
 
 /** Amounts are per period. */
-export interface StateFormulaInput {
+interface StateFormulaInput {
   wages: Wages;
   /** 26 for a paycheck, 1 for a year. */
   periodCount: number;

@@ -34,7 +34,7 @@ function describeRates({ rates }: LocalJurisdiction, side: LocationSide): string
 }
 
 /** The jurisdictions that certainly contain `town`. A town that spans rows with different rates gets none of them. */
-export function suggestLocalCodes(tables: Tables, town: TownReference, side: LocationSide): string[] {
+function suggestLocalCodes(tables: Tables, town: TownReference, side: LocationSide): string[] {
   const inCounty = listJurisdictions(tables, town.stateCode, side).filter((jurisdiction) =>
     jurisdiction.countyFips.includes(town.countyFips),
   );

@@ -24,7 +24,7 @@ export const taxLocationSchema = z.object({
 export type TaxLocation = z.infer<typeof taxLocationSchema>;
 
 /** How the work state treats a resident of the home state. */
-export type StateRelation =
+type StateRelation =
   | 'same_state'
   /** The work state may not tax nonresidents at all. */
   | 'nonresidents_exempt'

@@ -8,7 +8,7 @@ export interface Wages {
   pretaxBenefits: Cents;
 }
 
-export interface WageBase {
+interface WageBase {
   taxesTraditionalTsp: boolean;
   taxesPretaxFehb: boolean;
 }

@@ -7,7 +7,7 @@ import { MAXIMUM_FEGLI_MULTIPLE, type FegliElection } from '@/domain/profile/ded
 
 import { hasFegliOptions } from '../form-schema';
 import type { DraftProps } from '../hooks/use-deductions-draft';
-import { BirthDateField } from './birth-date-field';
+import { DraftBirthDateField } from './draft-birth-date-field';
 import { DeductionCard } from './deduction-card';
 
 const KINDS: FegliLine['kind'][] = ['fegli_basic', 'fegli_option_a', 'fegli_option_b', 'fegli_option_c'];
@@ -81,9 +81,7 @@ export function FegliCard({ draft }: DraftProps) {
           />
         </>
       )}
-      {hasFegliOptions(fegli) && (
-        <BirthDateField draft={draft} hint="The options are priced by age, in five-year bands from 35." />
-      )}
+      {hasFegliOptions(fegli) && <DraftBirthDateField draft={draft} />}
     </DeductionCard>
   );
 }

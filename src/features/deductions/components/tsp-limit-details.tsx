@@ -7,7 +7,7 @@ import { MAXIMUM_ANNUAL_AMOUNT_CENTS } from '@/domain/profile/deductions';
 
 import type { DraftProps } from '../hooks/use-deductions-draft';
 import { AmountField } from './amount-field';
-import { BirthDateField } from './birth-date-field';
+import { DraftBirthDateField } from './draft-birth-date-field';
 
 /** The optional facts that decide when the annual limit is reached. */
 export function TspLimitDetails({ draft }: DraftProps) {
@@ -45,7 +45,7 @@ export function TspLimitDetails({ draft }: DraftProps) {
           maximum={MAXIMUM_ANNUAL_AMOUNT_CENTS}
         />
       )}
-      <BirthDateField draft={draft} hint={`From the year you turn ${CATCH_UP_AGE}, your limit is higher.`} />
+      <DraftBirthDateField draft={draft} />
       {getAgeAtYearEnd(draft.profile.birthDate, payYear.year) >= CATCH_UP_AGE && (
         <SwitchRow
           title={`I earned over ${rothThreshold} in ${payYear.year - 1}`}
