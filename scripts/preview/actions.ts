@@ -10,9 +10,20 @@ export function findControl(page: Page, name: string | RegExp): Locator {
     .or(page.getByRole('tab', options));
 }
 
+/** A sheet mounts below the screen; acting on it there would scroll its clipped container. */
+async function waitForSheets(page: Page): Promise<void> {
+  await page.waitForFunction(
+    `[...document.querySelectorAll('[role=dialog]:not([aria-hidden=true]) [aria-label=Close]')]
+      .every((button) => button.getBoundingClientRect().bottom < innerHeight)`,
+  );
+}
+
 /** Presses the controls with these labels, in order. */
 export async function press(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await findControl(page, name).click();
+  for (const name of names) {
+    await findControl(page, name).click();
+    await waitForSheets(page);
+  }
 }
 
 export async function enterText(page: Page, name: string | RegExp, text: string): Promise<void> {

@@ -18,6 +18,7 @@ const COLOR_PAIRS = [
     ['background', 'card', 'surface', 'hero'].map((backgroundColor) => [textColor, backgroundColor]),
   ),
   ...TONES.map((tone) => [tone, `${tone}Tint`]),
+  ['textMuted', 'track'],
   ['onPrimary', 'primary'],
 ];
 

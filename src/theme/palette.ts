@@ -5,6 +5,7 @@ export type ColorName =
   | 'background'
   | 'card'
   | 'surface'
+  | 'track'
   | 'border'
   | 'text'
   | 'textMuted'
@@ -34,6 +35,7 @@ export const darkPalette: Palette = {
   background: '#081320',
   card: '#102334',
   surface: '#142A3D',
+  track: '#142A3D',
   border: '#294157',
   text: '#F3F7FC',
   textMuted: '#9FB1C5',
@@ -64,6 +66,7 @@ export const lightPalette: Palette = {
   background: '#F8FAFC',
   card: '#FFFFFF',
   surface: '#F1F5F9',
+  track: '#E5ECF5',
   border: '#E2E8F0',
   text: '#1C2738',
   textMuted: '#5A6A80',

@@ -15,7 +15,7 @@ function createTablesScene(name: string, expectedText: string, body?: string): S
   return {
     name,
     settings: { tablesUrl: TABLES_URL },
-    height: 1700,
+    height: 1900,
     async prepare(page) {
       // Without a body the request stays pending.
       await page.route(`**${TABLES_URL}`, (route) => body && route.fulfill({ body }));
@@ -36,12 +36,12 @@ function createSampleBackup(): string {
 }
 
 export const scenes: Scene[] = [
-  { name: 'settings-bundled', path: 'settings', height: 1700 },
+  { name: 'settings-bundled', path: 'settings', height: 1900 },
   {
     name: 'settings-offline',
     path: 'settings',
     premium: 'active',
-    height: 1700,
+    height: 1900,
     settings: { tablesUrl: TABLES_URL, isOffline: true },
   },
   createTablesScene('settings-checking', 'Checking…'),

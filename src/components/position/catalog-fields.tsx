@@ -29,6 +29,12 @@ function getAcronyms(name: string): string {
   return [words, capitalisedWords, capitalisedWords.slice(1)].map(getInitials).join(' ');
 }
 
+/** Departments, then independent agencies, then subelements, each in name order. */
+function getAgencySortKey({ label, description }: SelectOption<string>): string {
+  if (description !== undefined) return `3 ${label}`;
+  return label.startsWith('Department of') ? `1 ${label.replace('of the ', 'of ')}` : `2 ${label}`;
+}
+
 const getAgencySearch = memoizeByIdentity((tables: Tables) => {
   const namesByCode = new Map(tables.agencies.map(({ code, name }) => [code, name]));
   const options = tables.agencies
@@ -38,7 +44,7 @@ const getAgencySearch = memoizeByIdentity((tables: Tables) => {
       description: namesByCode.get(parentCode ?? ''),
     }))
     .filter(({ label, description }) => label !== description)
-    .sort((left, right) => Number(left.description !== undefined) - Number(right.description !== undefined));
+    .sort((left, right) => (getAgencySortKey(left) < getAgencySortKey(right) ? -1 : 1));
   return createTextSearch(options, ({ label }) => `${label} ${getAcronyms(label)}`);
 });
 

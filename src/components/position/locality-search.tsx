@@ -1,14 +1,24 @@
 import { useState } from 'react';
 
 import { formatPercent } from '@/components/format';
-import { Button, Footnote, Icon, ListGroup, ListRow, Notice, SearchField } from '@/components/ui';
+import { Button, Icon, ListGroup, ListRow, Notice, Row, SearchField, SectionHeader } from '@/components/ui';
 import { getLocality } from '@/domain/pay/locality';
 import type { Position } from '@/domain/pay/position';
 import type { Workplace } from '@/domain/profile/edit-job';
 import { REST_OF_US_CODE, type PayTable } from '@/domain/tables/pay-table-schema';
 import { playSelectionHaptic } from '@/services/haptics';
+import { spacing } from '@/theme';
 
 import { listAreaOptions, searchWorkplaces, type WorkplaceOption } from './search-workplaces';
+
+const EXAMPLE_QUERIES = [
+  'Washington, DC',
+  'Fort Meade',
+  'San Antonio',
+  'Wright-Patterson',
+  'Fairfax County',
+  '92101',
+];
 
 interface LocalitySearchProps {
   payTable: PayTable;
@@ -80,7 +90,20 @@ export function LocalitySearch({
       )}
       {options.length === 0 &&
         (isQueryBlank ? (
-          <Footnote icon="bulb-outline">Try “Fort Meade”, “St. Louis, MO” or “20001”.</Footnote>
+          <>
+            <SectionHeader title="For example" />
+            <Row wrap gap={spacing.sm}>
+              {EXAMPLE_QUERIES.map((example) => (
+                <Button
+                  key={example}
+                  variant="secondary"
+                  isCompact
+                  label={example}
+                  onPress={() => onChangeQuery(example)}
+                />
+              ))}
+            </Row>
+          </>
         ) : (
           <Notice
             icon="map"

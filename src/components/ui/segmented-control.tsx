@@ -58,7 +58,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radii.field,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.track,
   },
   target: { flexGrow: 1, minHeight: MINIMUM_TOUCH_SIZE, padding: 3 },
   segment: {

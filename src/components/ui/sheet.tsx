@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,6 +37,7 @@ interface SheetProps {
  */
 export function Sheet(props: SheetProps) {
   const { isOpen } = props;
+  const sheetId = useId();
   const [openingCount, setOpeningCount] = useState(0);
   // The props of the last open render, which stay on screen during the exit animation.
   const [visibleProps, setVisibleProps] = useState<SheetProps>();
@@ -63,7 +64,7 @@ export function Sheet(props: SheetProps) {
   return (
     visibleProps && (
       <Portal key={openingCount}>
-        <SheetSurface key={openingCount} {...visibleProps} isOpen={isOpen} />
+        <SheetSurface key={`${sheetId}:${openingCount}`} {...visibleProps} isOpen={isOpen} />
       </Portal>
     )
   );

@@ -1,5 +1,5 @@
 import type { Paycheck } from '@/domain/paycheck/paycheck';
-import type { CalculatorParams } from '@/features/calculator/hooks/use-received-hours';
+import type { CalculatorParams } from '@/features/calculator/hooks/use-trial-params';
 import { CalculatorScreen } from '@/features/calculator/screens/calculator-screen';
 import { PayTableScreen } from '@/features/calculator/screens/pay-table-screen';
 import { PositionsScreen } from '@/features/calculator/screens/positions-screen';

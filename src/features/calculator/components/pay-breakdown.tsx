@@ -12,7 +12,7 @@ import {
 import { Button, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import type { Salary } from '@/domain/pay/salary';
 
-import { explainNetPay } from '../explain-net-pay';
+import { explainNetPay, explainYearlyGross } from '../explain-totals';
 import type { Calculation } from '../hooks/use-calculation';
 import { getPeriodSplit, PERIOD_TEXTS, scaleYearlyAmount, type Period } from '../period';
 
@@ -75,12 +75,16 @@ export function PayBreakdown({ calculation, period, onExplain }: PayBreakdownPro
           value={formatDollars(salary.annualRate)}
           onPress={explainPart('salary')}
         />
-        {(earningsRows.length > 1 || period !== 'paycheck') && earningsRows}
+        {earningsRows.length > 1 && earningsRows}
         <ListRow
           title={PERIOD_TEXTS[period].gross}
           emphasis="strong"
           value={formatMoney(gross)}
-          onPress={period === 'paycheck' ? explainPart('gross') : undefined}
+          onPress={
+            period === 'paycheck'
+              ? explainPart('gross')
+              : () => onExplain(explainYearlyGross(payYear, period))
+          }
         />
       </ListGroup>
       <SectionHeader

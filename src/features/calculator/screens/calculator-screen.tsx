@@ -12,7 +12,7 @@ import { ExtraHoursSheet, summarizeExtraHours } from '../components/extra-hours-
 import { PayBreakdown } from '../components/pay-breakdown';
 import { TakeHomeCard } from '../components/take-home-card';
 import { useCalculation } from '../hooks/use-calculation';
-import { useReceivedHours } from '../hooks/use-received-hours';
+import { useTrialParams } from '../hooks/use-trial-params';
 import { getPeriodSplit, PERIOD_TEXTS, type Period } from '../period';
 import { resetTrial, updateTrial } from '../trial-store';
 
@@ -23,7 +23,7 @@ export function CalculatorScreen() {
   const [period, setPeriod] = useState<Period>('paycheck');
   const [explanation, setExplanation] = useState<Explanation>();
   const [isEditingHours, setIsEditingHours] = useState(false);
-  useReceivedHours();
+  useTrialParams();
   useEffect(() => resetTrial, []);
 
   function editTarget(target: EditTarget) {

@@ -59,7 +59,7 @@ export function SummaryCard({ paycheck, showsDeductions, ref }: SummaryCardProps
         </Text>
       </Column>
       <Column>
-        <PaySplitBar split={paycheck} hasLegend />
+        <PaySplitBar split={paycheck} hasLegend={!showsDeductions} />
       </Column>
       <StatRow
         stats={[
@@ -86,5 +86,5 @@ export function SummaryCard({ paycheck, showsDeductions, ref }: SummaryCardProps
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { gap: spacing.lg, padding: spacing.xl, backgroundColor: colors.hero },
+  card: { gap: spacing.lg, padding: 20, backgroundColor: colors.hero },
 }));

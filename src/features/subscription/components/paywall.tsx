@@ -57,8 +57,8 @@ export function Paywall({ header }: { header: ReactNode }) {
 
   return (
     <Screen header={header} footer={footer}>
-      <Column align="center" gap={spacing.xs}>
-        <BrandMark size={52} />
+      <Column align="center" gap={6} style={{ paddingVertical: spacing.xs }}>
+        <BrandMark size={56} />
         <Text variant="title" role="heading" align="center">
           Plan your whole career
         </Text>

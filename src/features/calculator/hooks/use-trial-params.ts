@@ -5,21 +5,22 @@ import { z } from 'zod';
 import { civilDateSchema } from '@/domain/dates/civil-date';
 import { extraHoursSchema } from '@/domain/pay/extra-hours';
 
-import { updateTrial } from '../trial-store';
+import { resetTrial, updateTrial } from '../trial-store';
 
 const receivedHoursSchema = z.object({ extraHours: extraHoursSchema, periodStartDate: civilDateSchema });
 
-export type CalculatorParams = Partial<z.infer<typeof receivedHoursSchema>>;
+export type CalculatorParams = Partial<z.infer<typeof receivedHoursSchema>> & { clearsTrial?: boolean };
 
-/** Moves the hours that the schedule sent into the trial. A deep link can supply any text, so they are validated. */
-export function useReceivedHours(): void {
+/** Starts a new trial when another screen asks, with any hours it sent. A deep link can supply any text, so they are validated. */
+export function useTrialParams(): void {
   const navigation = useNavigation<NavigationProp<ReactNavigation.TabParamList, 'Calculator'>>();
   const { params } = useRoute<RouteProp<ReactNavigation.TabParamList, 'Calculator'>>();
 
   useEffect(() => {
     const { data } = receivedHoursSchema.safeParse(params);
-    if (!data) return;
-    updateTrial({ ...data, job: undefined });
-    navigation.setParams({ extraHours: undefined, periodStartDate: undefined });
+    if (!data && !params?.clearsTrial) return;
+    resetTrial();
+    if (data) updateTrial(data);
+    navigation.setParams({ extraHours: undefined, periodStartDate: undefined, clearsTrial: undefined });
   }, [navigation, params]);
 }
