@@ -1,4 +1,4 @@
-import { formatCount, formatMoney, formatMonthDay } from '@/components/format';
+import { formatMoney, formatMonthDay } from '@/components/format';
 import type { Cents } from '@/domain/money/cents';
 import type { PaycheckLine } from '@/domain/paycheck/lines';
 import { getMonthlyAverage, listLineRuns, type LineTotal, type PayYear } from '@/domain/paycheck/pay-year';
@@ -108,7 +108,8 @@ export function explainLineTotal(
     amountText: formatMoney(shownAmount),
     rows: [
       ...listLineRuns(payYear, line.id).map((run) => ({
-        label: `From ${formatMonthDay(run.firstPayDate)}: ${formatCount(run.paycheckCount, 'paycheck')} of ${formatMoney(run.amount)}`,
+        label: `${run.paycheckCount} × ${formatMoney(run.amount)}`,
+        detail: `From ${formatMonthDay(run.firstPayDate)}`,
         value: formatMoney(run.total),
       })),
       { ...createResultRow(`Total for ${payYear.year}`, amount), isResult: period === 'year' },

@@ -29,6 +29,7 @@ function ExplanationContent({ explanation }: { explanation: Explanation }) {
             <ListRow
               key={index}
               title={row.label}
+              subtitle={row.detail}
               value={row.value}
               emphasis={row.isResult ? 'strong' : 'muted'}
             />

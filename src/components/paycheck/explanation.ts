@@ -9,6 +9,7 @@ export type EditTarget = DeductionSection | 'position' | 'hours';
 
 export interface ExplanationRow {
   label: string;
+  detail?: string;
   value: string;
   isResult?: boolean;
 }

@@ -1,9 +1,10 @@
 import { formatDollars, formatMoney } from '@/components/format';
-import { Column, Divider, StepperRow, SwitchRow } from '@/components/ui';
+import { Column, Divider, StepperRow, SwitchRow, Text } from '@/components/ui';
 import { dollarsToCents } from '@/domain/money/cents';
 import type { FegliLine } from '@/domain/paycheck/lines';
 import { findLine } from '@/domain/paycheck/paycheck';
 import { MAXIMUM_FEGLI_MULTIPLE, type FegliElection } from '@/domain/profile/deductions';
+import { spacing } from '@/theme';
 
 import { hasFegliOptions } from '../form-schema';
 import type { DraftProps } from '../hooks/use-deductions-draft';
@@ -14,6 +15,25 @@ const KINDS: FegliLine['kind'][] = ['fegli_basic', 'fegli_option_a', 'fegli_opti
 
 function formatMultiple(multiple: number): string {
   return multiple === 0 ? 'No' : `${multiple}×`;
+}
+
+interface MultipleRowProps {
+  label: string;
+  description: string;
+  value: number;
+  onChange: (multiple: number) => void;
+}
+
+/** The description runs below the stepper, because it is too long to sit beside it. */
+function MultipleRow({ description, ...stepperProps }: MultipleRowProps) {
+  return (
+    <Column gap={spacing.xs}>
+      <StepperRow {...stepperProps} maximum={MAXIMUM_FEGLI_MULTIPLE} formatValue={formatMultiple} />
+      <Text variant="caption" color="textMuted">
+        {description}
+      </Text>
+    </Column>
+  );
 }
 
 export function FegliCard({ draft }: DraftProps) {
@@ -30,8 +50,8 @@ export function FegliCard({ draft }: DraftProps) {
     const coverage =
       cost.childCoverage === undefined
         ? `${formatDollars(cost.coverage)} of coverage`
-        : `${formatDollars(cost.coverage)} for a spouse\n${formatDollars(cost.childCoverage)} for each child`;
-    return `${coverage}\n${formatMoney(cost.premium)} a paycheck`;
+        : `${formatDollars(cost.coverage)} for a spouse, ${formatDollars(cost.childCoverage)} for each child`;
+    return `${coverage} · ${formatMoney(cost.premium)}`;
   }
 
   return (
@@ -63,20 +83,16 @@ export function FegliCard({ draft }: DraftProps) {
       </Column>
       {fegli.hasBasic && (
         <>
-          <StepperRow
+          <MultipleRow
             label="Option B"
-            subtitle={describeCoverage('fegli_option_b', 'Multiples of your salary')}
+            description={describeCoverage('fegli_option_b', 'Multiples of your salary')}
             value={fegli.optionBMultiple}
-            maximum={MAXIMUM_FEGLI_MULTIPLE}
-            formatValue={formatMultiple}
             onChange={(optionBMultiple) => changeFegli({ optionBMultiple })}
           />
-          <StepperRow
+          <MultipleRow
             label="Option C"
-            subtitle={describeCoverage('fegli_option_c', 'For your spouse and children')}
+            description={describeCoverage('fegli_option_c', 'For your spouse and children')}
             value={fegli.optionCMultiple}
-            maximum={MAXIMUM_FEGLI_MULTIPLE}
-            formatValue={formatMultiple}
             onChange={(optionCMultiple) => changeFegli({ optionCMultiple })}
           />
         </>

@@ -16,7 +16,7 @@ import { DeductionCard } from './deduction-card';
 const SOURCE_OPTIONS = [
   { value: 'none', label: 'None' },
   { value: 'plan', label: 'Pick a plan' },
-  { value: 'typed', label: 'Type premium' },
+  { value: 'typed', label: 'Type cost' },
 ] as const;
 
 const ENROLLMENT_OPTIONS = FEHB_ENROLLMENT_TYPES.map((value) => ({

@@ -25,7 +25,7 @@ export function NetPayChart({ payYear, initialIndex }: { payYear: PayYear; initi
       <CardHeader title={formatWeekdayDate(payDate)} trailing={formatMoney(selected.net)} />
       <ColumnChart
         columns={paychecks.map(({ payday, net }) => ({
-          label: formatMonthDay(payday.payDate),
+          label: formatMonthDay(payday.payDate).slice(0, 3),
           values: [net],
         }))}
         tones={['success']}
