@@ -9,7 +9,7 @@ let loadedGazetteer: LoadedGazetteer | undefined;
 
 /** Evaluates the bundled gazetteer on the first call, so that it adds nothing to the launch. */
 export function loadGazetteer(): LoadedGazetteer {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import statement would be evaluated at launch
+  // An import statement would be evaluated at launch.
   loadedGazetteer ??= { searchPlaces: createPlaceSearch(require('@generated/gazetteer.json') as Gazetteer) };
   return loadedGazetteer;
 }

@@ -83,6 +83,7 @@ export const scenes: Scene[] = [
   createScene('career', 'settings', { prepare: (page) => press(page, 'Career settings') }),
   createScene('career', 'yearly-raise', { prepare: (page) => press(page, /^Yearly raise/) }),
   createScene('compare-positions', 'editing', { prepare: (page) => press(page, /^Position B, GS/) }),
+  createScene('retirement', 'service', { prepare: (page) => press(page, /^Service since/, /^Military or/) }),
   createScene('retirement', 'near', { sample: 'nearRetirement', height: TALL }),
   createScene('early-retirement', 'eligible', { sample: 'nearRetirement' }),
   createScene('leave-cash-out', 'january-raise', {

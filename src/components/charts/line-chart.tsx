@@ -12,7 +12,7 @@ const MAXIMUM_LABEL_COUNT = 6;
 interface LineChartProps extends ChartProps {
   /** One for each index of a series' `values`. */
   labels: readonly string[];
-  series: readonly { tone: ChartTone; values: readonly number[] }[];
+  series: readonly { tone: ChartTone; values: readonly number[]; isDashed?: boolean }[];
 }
 
 export function LineChart({ labels, series, ...frameProps }: LineChartProps) {
@@ -23,8 +23,9 @@ export function LineChart({ labels, series, ...frameProps }: LineChartProps) {
   function renderPlot(plot: Plot) {
     return (
       <>
-        {series.map(({ tone, values }) => (
+        {series.map(({ tone, values, isDashed }) => (
           <Polyline
+            strokeDasharray={isDashed ? '6 4' : undefined}
             key={tone}
             points={values
               .map((value, index) => `${plot.getX(index / lastIndex)},${plot.getY(value)}`)

@@ -1,4 +1,4 @@
-import { createCivilDate, getMonth, getYear, type CivilDate } from './civil-date';
+import { createCivilDate, getDayOfMonth, getMonth, getYear, type CivilDate } from './civil-date';
 
 export function getLaterDate(left: CivilDate, right: CivilDate): CivilDate {
   return left > right ? left : right;
@@ -6,4 +6,9 @@ export function getLaterDate(left: CivilDate, right: CivilDate): CivilDate {
 
 export function getStartOfNextMonth(date: CivilDate): CivilDate {
   return createCivilDate(getYear(date), getMonth(date) + 1, 1);
+}
+
+/** The first date on which `yearCount` full years have passed: March 1 for February 29 in a common year. */
+export function getAnniversary(date: CivilDate, yearCount: number): CivilDate {
+  return createCivilDate(getYear(date) + yearCount, getMonth(date), getDayOfMonth(date));
 }

@@ -12,7 +12,7 @@ export interface NameQuery {
   requiresFullName: boolean;
 }
 
-export type StateNames = readonly (readonly [code: string, normalizedName: string])[];
+type StateNames = readonly (readonly [code: string, normalizedName: string])[];
 
 export function normalizeStateNames(stateNames: Record<string, string>): StateNames {
   return Object.entries(stateNames).map(([code, name]) => [code, normalizeText(name)]);

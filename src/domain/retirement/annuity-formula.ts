@@ -48,7 +48,7 @@ export function calculateBasicAnnuity(
   return { tiers, amount: sumCents(tiers.map((tier) => tier.amount)) };
 }
 
-/** An estimate of the monthly annuity supplement (5 U.S.C. 8421). `serviceYears` excludes sick leave. */
+/** An estimate of the monthly annuity supplement (5 U.S.C. 8421). `serviceYears` excludes sick leave and military time. */
 export function calculateSupplement(
   monthlyBenefitAt62: Cents,
   serviceYears: number,

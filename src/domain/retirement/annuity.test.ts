@@ -11,7 +11,13 @@ const rules = getFederalRules(bundledTables, 2027);
 function calculate(input: Partial<AnnuityInput> = {}, facts: Partial<RetirementFacts> = {}) {
   return calculateAnnuity(
     {
-      facts: { birthDate: '1970-06-15', serviceDate: '1998-01-01', isSpecialCategory: false, ...facts },
+      facts: {
+        birthDate: '1970-06-15',
+        serviceDate: '1998-01-01',
+        isSpecialCategory: false,
+        militaryYears: 0,
+        ...facts,
+      },
       separationDate: '2027-12-31',
       high3: dollarsToCents(100_000),
       sickLeaveHours: 0,

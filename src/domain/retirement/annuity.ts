@@ -161,6 +161,6 @@ export function calculateAnnuity(input: AnnuityInput, rules: FederalRules): Annu
     annualAmount,
     monthlyAmount: toMonthlyAmount(annualAmount),
     survivorMonthlyAmount: toMonthlyAmount(ageReducedAmount * survivorFraction),
-    supplement: planSupplement(type, input, toServiceYears(service), rules),
+    supplement: planSupplement(type, input, toServiceYears(service) - facts.militaryYears, rules),
   };
 }

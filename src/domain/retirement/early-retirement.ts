@@ -7,11 +7,11 @@ import { getEligibility, type Eligibility } from './eligibility';
 import { estimateLumpSumTax, type LumpSumTax } from './lump-sum-tax';
 import { estimateAnnuity, resolveSeparationDate, type RetirementOutlook } from './outlook';
 import { calculateSeparationIncentive, type SeparationIncentive } from './separation-incentive';
-import { getServiceLength, MONTHS_PER_YEAR } from './service';
+import { getServiceLength, MONTHS_PER_YEAR, toServiceYears } from './service';
 
 export const FINAL_PROJECTED_AGE = 95;
 
-export interface CumulativeIncome {
+interface CumulativeIncome {
   age: number;
   /** Totals through the month of that birthday. */
   leavingEarly: Cents;
@@ -97,7 +97,10 @@ export function estimateEarlyRetirement(outlook: RetirementOutlook): EarlyRetire
     {
       annualRate: getSalaryOn(career, separationDate),
       ageMonths: countFullMonthsBetween(facts.birthDate, separationDate),
-      serviceMonths: service.years * MONTHS_PER_YEAR + service.months,
+      serviceMonths: Math.max(
+        0,
+        Math.round((toServiceYears(service) - facts.militaryYears) * MONTHS_PER_YEAR),
+      ),
       agencyAmount: offer,
     },
     rules,

@@ -8,6 +8,7 @@ const createFacts = (serviceDate: string, isSpecialCategory = false) => ({
   birthDate: '1980-06-15',
   serviceDate,
   isSpecialCategory,
+  militaryYears: 0,
 });
 
 test.each([

@@ -1,18 +1,20 @@
-import { addMonths, addYears, getYear, type CivilDate } from '../dates/civil-date';
-import { getLaterDate } from '../dates/date-bounds';
+import { addMonths, getYear, type CivilDate } from '../dates/civil-date';
+import { getAnniversary, getLaterDate } from '../dates/date-bounds';
 import type { FederalRules } from '../tables/federal-rules-schema';
 import { selectRow } from '../tables/selectors';
 import { getServiceCompletionDate, MONTHS_PER_YEAR } from './service';
 
 /** The age of an unreduced annuity with any vested service, of the first COLA, and at which the supplement ends. */
 export const FULL_RETIREMENT_AGE = 62;
-export const VESTING_YEARS = 5;
+const VESTING_YEARS = 5;
 
 export interface RetirementFacts {
   birthDate: CivilDate;
   serviceDate: CivilDate;
   /** Law enforcement officers, firefighters and air traffic controllers. All service is taken to be covered. */
   isSpecialCategory: boolean;
+  /** The bought-back military time that the service since `serviceDate` includes. */
+  militaryYears: number;
 }
 
 export type RetirementType = 'special_category' | 'immediate' | 'early' | 'mra_10' | 'deferred';
@@ -58,9 +60,11 @@ export function getMinimumRetirementAge(
 }
 
 export function getDateAtAge(birthDate: CivilDate, age: Requirement['age'], rules: FederalRules): CivilDate {
-  if (age !== 'mra') return addYears(birthDate, age);
+  if (age !== 'mra') return getAnniversary(birthDate, age);
   const { years, months } = getMinimumRetirementAge(getYear(birthDate), rules);
-  return addMonths(birthDate, years * MONTHS_PER_YEAR + months);
+  return months === 0
+    ? getAnniversary(birthDate, years)
+    : addMonths(birthDate, years * MONTHS_PER_YEAR + months);
 }
 
 /** Assumes continuous service from `facts.serviceDate`. Sick leave never counts toward eligibility. */
@@ -69,11 +73,14 @@ export function getEligibility(
   facts: RetirementFacts,
   rules: FederalRules,
 ): Eligibility {
+  // Every type needs five years of civilian service (5 U.S.C. 8410).
+  const civilianServiceDate = addMonths(facts.serviceDate, Math.round(facts.militaryYears * MONTHS_PER_YEAR));
+  const vestingDate = getServiceCompletionDate(civilianServiceDate, VESTING_YEARS);
   return REQUIREMENTS_BY_TYPE[type]
     .map((requirement) => {
       const ageDate = getDateAtAge(facts.birthDate, requirement.age, rules);
       const serviceDate = getServiceCompletionDate(facts.serviceDate, requirement.serviceYears);
-      return { ...requirement, date: getLaterDate(ageDate, serviceDate) };
+      return { ...requirement, date: [ageDate, serviceDate, vestingDate].reduce(getLaterDate) };
     })
     .reduce((earliest, candidate) => (candidate.date < earliest.date ? candidate : earliest));
 }

@@ -3,7 +3,7 @@ import { addDays, addYears, type CivilDate } from '../dates/civil-date';
 import { roundCents, type Cents } from '../money/cents';
 import { countServiceDays } from './service';
 
-export const HIGH_3_YEARS = 3;
+const HIGH_3_YEARS = 3;
 
 /**
  * The time-weighted average rate of the three years that end on `separationDate` (5 U.S.C. 8401(3)).

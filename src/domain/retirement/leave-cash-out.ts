@@ -13,7 +13,7 @@ interface DatedRate {
   hourlyRate: Cents;
 }
 
-export interface LumpSumPart extends DatedRate {
+interface LumpSumPart extends DatedRate {
   hours: number;
   amount: Cents;
 }
@@ -51,7 +51,7 @@ export function calculateLumpSum(
   return { parts, grossAmount: sumCents(parts.map((part) => part.amount)) };
 }
 
-export interface LeaveCashOut {
+interface LeaveCashOut {
   parts: LumpSumPart[];
   grossAmount: Cents;
   tax: LumpSumTax;

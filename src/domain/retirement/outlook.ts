@@ -2,7 +2,7 @@ import { estimateSalaryHistory, projectSalaryPath } from '../career/career-pay';
 import type { Career } from '../career/projection';
 import type { SalaryPath } from '../career/salary-path';
 import { addYears, countFullYearsBetween, type CivilDate } from '../dates/civil-date';
-import { getLaterDate } from '../dates/date-bounds';
+import { getAnniversary, getLaterDate } from '../dates/date-bounds';
 import { getNextPayday } from '../dates/pay-dates';
 import { roundCents, type Cents } from '../money/cents';
 import type { PayInputs } from '../paycheck/paycheck';
@@ -58,7 +58,7 @@ export function createRetirementOutlook(
     return undefined;
   }
 
-  const facts = { birthDate, serviceDate, isSpecialCategory };
+  const facts = { birthDate, serviceDate, isSpecialCategory, militaryYears: settings.militaryYears };
   const fullEligibility = getFullEligibility(facts, rules);
   const nextPaycheck = calculatePaycheckInYear(inputs, getNextPayday(today, inputs.profile.payrollProvider));
   const isMarried = inputs.deductions.w4.filingStatus === 'married_joint';
@@ -116,7 +116,7 @@ export function listAnnuitiesByAge(outlook: RetirementOutlook): Annuity[] {
 
   const annuities: Annuity[] = [];
   for (let age = firstAge; age <= Math.max(retirementAge, LAST_COMPARED_AGE); age++) {
-    const date = age === retirementAge ? retirementDate : addYears(facts.birthDate, age);
+    const date = age === retirementAge ? retirementDate : getAnniversary(facts.birthDate, age);
     const annuity = date >= career.today ? estimateAnnuity(outlook, date) : undefined;
     if (annuity) annuities.push(annuity);
   }

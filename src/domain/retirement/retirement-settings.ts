@@ -9,6 +9,7 @@ export const RETIREMENT_LIMITS = {
   monthlyBenefit: 10_000_00 as Cents,
   tspBalance: 20_000_000_00 as Cents,
   incentive: 250_000_00 as Cents,
+  militaryYears: 30,
   sickLeaveHours: 8000,
   annualLeaveHours: 2000,
   contributionPercent: 90,
@@ -25,6 +26,7 @@ export const retirementSettingsSchema = z.object({
   retirementDate: civilDateSchema.optional(),
   /** For an employee whose leave service date includes time that does not count toward retirement. */
   retirementServiceDate: civilDateSchema.optional(),
+  militaryYears: createNumberSchema(RETIREMENT_LIMITS.militaryYears).default(0),
   high3: createAmountSchema(RETIREMENT_LIMITS.high3).optional(),
   sickLeaveHours: createNumberSchema(RETIREMENT_LIMITS.sickLeaveHours).optional(),
   survivorElection: survivorElectionSchema.optional(),

@@ -1,10 +1,11 @@
-import { addDays, addYears, getDayOfMonth, getMonth, getYear, type CivilDate } from '../dates/civil-date';
+import { addDays, getDayOfMonth, getMonth, getYear, type CivilDate } from '../dates/civil-date';
+import { getAnniversary } from '../dates/date-bounds';
 
 export const MONTHS_PER_YEAR = 12;
 
 // OPM counts service in months of 30 days.
 const DAYS_PER_SERVICE_MONTH = 30;
-export const DAYS_PER_SERVICE_YEAR = MONTHS_PER_YEAR * DAYS_PER_SERVICE_MONTH;
+const DAYS_PER_SERVICE_YEAR = MONTHS_PER_YEAR * DAYS_PER_SERVICE_MONTH;
 
 export interface ServiceLength {
   years: number;
@@ -36,7 +37,7 @@ export function getServiceLength(serviceDate: CivilDate, separationDate: CivilDa
 
 /** The earliest separation date with `yearCount` years of service. */
 export function getServiceCompletionDate(serviceDate: CivilDate, yearCount: number): CivilDate {
-  return addDays(addYears(serviceDate, yearCount), -1);
+  return addDays(getAnniversary(serviceDate, yearCount), -1);
 }
 
 export function addServiceLengths(left: ServiceLength, right: ServiceLength): ServiceLength {

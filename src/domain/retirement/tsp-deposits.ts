@@ -7,16 +7,18 @@ import {
 import { getYear, toDayIndex, type CivilDate } from '../dates/civil-date';
 import { getNextPayday } from '../dates/pay-dates';
 import { DAYS_PER_PAY_PERIOD } from '../dates/pay-periods';
-import { roundCents, type Cents } from '../money/cents';
+import { roundCents, ZERO_CENTS, type Cents } from '../money/cents';
 import { calculateBiweeklyRate } from '../pay/hourly-rates';
 
 import { getFederalRules } from '../tables/selectors';
 import type { RetirementOutlook } from './outlook';
 
-export interface TspDeposit {
+interface TspDeposit {
   employee: Cents;
   agency: Cents;
 }
+
+const NO_DEPOSIT: TspDeposit = { employee: ZERO_CENTS, agency: ZERO_CENTS };
 
 export interface TspDepositYear {
   year: number;
@@ -64,6 +66,7 @@ export function listTspDeposits(
     };
   });
   let changeIndex = 0;
+  const firstPaidDayIndex = toDayIndex(facts.serviceDate) + payDelayDays;
 
   const years: TspDepositYear[] = [];
   for (let year = Math.min(firstYear, getYear(endDate)); year <= getYear(endDate); year++) {
@@ -80,6 +83,10 @@ export function listTspDeposits(
       while ((payChanges[changeIndex + 1]?.payDayIndex ?? Infinity) <= payDayIndex) changeIndex++;
       const pay = payChanges[changeIndex];
       if (!pay) throw new Error('salaryPath is empty.');
+      if (payDayIndex < firstPaidDayIndex) {
+        depositYear.deposits.push(NO_DEPOSIT);
+        continue;
+      }
       const isLimited = pay.deposit.employee > remainingLimit;
       const deposit = isLimited ? createDeposit(pay.basicPay, remainingLimit as Cents) : pay.deposit;
       depositYear.deposits.push(deposit);

@@ -7,7 +7,7 @@ import type { RetirementOutlook } from './outlook';
 import { getElectedContribution, listTspDeposits, type TspDepositYear } from './tsp-deposits';
 
 /** The low and high scenarios differ from the expected return by this many percentage points. */
-export const RETURN_SPREAD_PERCENT = 2;
+const RETURN_SPREAD_PERCENT = 2;
 
 export interface TspYear {
   year: number;

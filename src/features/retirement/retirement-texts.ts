@@ -10,7 +10,7 @@ const DATE_PROBLEM_MESSAGES: Record<DateProblem, string> = {
   too_young: `That would make you younger than ${MINIMUM_WORKING_AGE}. Check the year.`,
   too_old: `That would make you older than ${MAXIMUM_WORKING_AGE}. Check the year.`,
   service_before_working_age: `That’s before you turned ${MINIMUM_WORKING_AGE}. Check this date and your birth date.`,
-  separation_before_service: 'That’s before you were hired. Enter today or a later date.',
+  separation_before_service: 'That’s before you were hired. Enter a future date after your service date.',
   separation_in_past: 'That date has passed. Enter today or a later date.',
   separation_too_late: `That’s after you turn ${MAXIMUM_WORKING_AGE}. Enter an earlier date.`,
 };
@@ -40,7 +40,7 @@ export function describeFullEligibility({ fullEligibility }: RetirementOutlook):
 
 export function describeVesting({ facts, career }: RetirementOutlook): string {
   const { date, serviceYears } = getEligibility('deferred', facts, career.rules);
-  return `An annuity needs ${serviceYears} years of service, which you complete on ${formatDate(date)}.`;
+  return `An annuity needs ${serviceYears} years of civilian service, which you complete on ${formatDate(date)}.`;
 }
 
 export function describeCareerPath({ yearlyRaisePercent, payTable, fullPerformanceGrade }: Career): string {

@@ -1,4 +1,5 @@
 import { formatDate } from '@/components/format';
+import { LastStepDateField } from '@/components/position/profile-date-fields';
 import { Button, DateField, Field, SegmentedControl, Sheet, StepperRow } from '@/components/ui';
 import { TIME_IN_GRADE_WEEKS_RANGE } from '@/domain/career/career-settings';
 import type { Career } from '@/domain/career/projection';
@@ -58,18 +59,11 @@ interface CareerSettingsSheetProps {
 }
 
 export function CareerSettingsSheet({ career, isOpen, onClose }: CareerSettingsSheetProps) {
-  const { position, lastStepIncreaseDate } = useProfile();
+  const profile = useProfile();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Career settings">
-      <DateField
-        label="Last step increase or promotion"
-        hint="The effective date on that SF-50, or your start date."
-        value={lastStepIncreaseDate}
-        onChange={(date) => updateProfile({ lastStepIncreaseDate: date })}
-        minimumDate={addYears(career.today, -PLANNING_YEARS)}
-        maximumDate={career.today}
-      />
-      {career.fullPerformanceGrade > position.grade && <PromotionFields career={career} />}
+      <LastStepDateField profile={profile} onChange={updateProfile} />
+      {career.fullPerformanceGrade > profile.position.grade && <PromotionFields career={career} />}
       <Button label="Done" onPress={onClose} />
     </Sheet>
   );

@@ -24,7 +24,7 @@ export function BreakEvenCard({ earlyAnnuity, alternative }: BreakEvenCardProps)
   );
   const legendItems = selected
     ? SERIES.map(({ key, label, tone }) => ({
-        label: `${label}, total by ${selected.age}`,
+        label: `${label}, by ${selected.age}`,
         tone,
         valueText: formatDollars(selected[key]),
       }))
@@ -50,7 +50,11 @@ export function BreakEvenCard({ earlyAnnuity, alternative }: BreakEvenCardProps)
           selectionText={legendItems.map(({ label, valueText }) => `${label}, ${valueText}`).join('. ')}
           formatValue={formatAxisDollars}
           labels={totalsByAge.map(({ age }) => String(age))}
-          series={SERIES.map(({ key, tone }) => ({ tone, values: totalsByAge.map((totals) => totals[key]) }))}
+          series={SERIES.map(({ key, tone }) => ({
+            tone,
+            isDashed: key === 'leavingEarly',
+            values: totalsByAge.map((totals) => totals[key]),
+          }))}
         />
         <ValueLegend items={legendItems} />
       </Card>

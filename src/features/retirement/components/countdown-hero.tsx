@@ -1,3 +1,4 @@
+import { clamp } from '@/components/charts';
 import { formatCount, formatDate } from '@/components/format';
 import { ToolHero } from '@/components/tools';
 import { ProgressBar, Row, Text } from '@/components/ui';
@@ -24,9 +25,10 @@ export function CountdownHero({
 }) {
   const { date } = fullEligibility;
   const isEligible = date <= career.today;
-  const fraction = Math.min(
-    1,
+  const fraction = clamp(
     countDaysBetween(facts.serviceDate, career.today) / countDaysBetween(facts.serviceDate, date),
+    0,
+    1,
   );
   return (
     <ToolHero

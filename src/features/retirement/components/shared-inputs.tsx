@@ -13,7 +13,8 @@ import {
   Sheet,
 } from '@/components/ui';
 
-import { addYears, type CivilDate } from '@/domain/dates/civil-date';
+import type { CivilDate } from '@/domain/dates/civil-date';
+import { getAnniversary } from '@/domain/dates/date-bounds';
 import { checkSeparationDate } from '@/domain/retirement/date-checks';
 import { FULL_RETIREMENT_AGE, type RetirementFacts } from '@/domain/retirement/eligibility';
 import type { RetirementOutlook } from '@/domain/retirement/outlook';
@@ -25,7 +26,7 @@ import { spacing } from '@/theme';
 import { describeDateProblem } from '../retirement-texts';
 import { DatesForm } from './dates-form';
 
-const SHORTCUT_AGES = [60, FULL_RETIREMENT_AGE, 65];
+const SHORTCUT_AGES = [60, FULL_RETIREMENT_AGE];
 
 interface SeparationDateFieldProps {
   label: string;
@@ -87,7 +88,7 @@ export function RetirementDateField({ outlook }: { outlook: RetirementOutlook })
           date: isEligible ? career.today : fullEligibility.date,
           isDefault: true,
         },
-        ...SHORTCUT_AGES.map((age) => ({ label: `At ${age}`, date: addYears(facts.birthDate, age) })),
+        ...SHORTCUT_AGES.map((age) => ({ label: `At ${age}`, date: getAnniversary(facts.birthDate, age) })),
       ]}
     />
   );

@@ -24,7 +24,7 @@ import {
 } from '../components/shared-inputs';
 import { describeVesting } from '../retirement-texts';
 
-const TITLE = 'Retirement';
+const TITLE = 'Retirement dashboard';
 
 function Dashboard({ outlook }: { outlook: RetirementOutlook }) {
   const { inputs, career, settings, retirementDate, fullEligibility } = outlook;

@@ -30,7 +30,7 @@ describe('annuity', () => {
     await press('Show my estimate');
     await enterText('Retirement date', '12/31/2026');
     expect(getAnswer()).toHaveTextContent('No annuity yet');
-    expect(screen.getByText(/5 years of service, which you complete on Apr 9, 2027/)).toBeVisible();
+    expect(screen.getByText(/5 years of civilian service, which you complete on Apr 9, 2027/)).toBeVisible();
   });
 });
 
@@ -48,7 +48,7 @@ describe('TSP projector', () => {
     await openTool('TSP projector', { sample: 'shiftWorker' });
     await enterText('Birth date', '3/14/2020');
     await press('Show my estimate');
-    expect(screen.getByText(/younger than 14/)).toBeVisible();
+    expect(screen.getByText('Enter Oct 7, 2012 or earlier.')).toBeVisible();
   });
 });
 
