@@ -1,13 +1,22 @@
 import { useState } from 'react';
 
 import { formatPercent } from '@/components/format';
-import { Button, Icon, ListGroup, ListRow, Notice, Row, SearchField, SectionHeader } from '@/components/ui';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  Icon,
+  ListGroup,
+  ListRow,
+  Notice,
+  SearchField,
+  SectionHeader,
+} from '@/components/ui';
 import { getLocality } from '@/domain/pay/locality';
 import type { Position } from '@/domain/pay/position';
 import type { Workplace } from '@/domain/profile/edit-job';
 import { REST_OF_US_CODE, type PayTable } from '@/domain/tables/pay-table-schema';
 import { playSelectionHaptic } from '@/services/haptics';
-import { spacing } from '@/theme';
 
 import { listAreaOptions, searchWorkplaces, type WorkplaceOption } from './search-workplaces';
 
@@ -92,17 +101,16 @@ export function LocalitySearch({
         (isQueryBlank ? (
           <>
             <SectionHeader title="For example" />
-            <Row wrap gap={spacing.sm}>
+            <ChipGroup>
               {EXAMPLE_QUERIES.map((example) => (
-                <Button
+                <Chip
                   key={example}
-                  variant="secondary"
-                  isCompact
+                  icon="location-outline"
                   label={example}
                   onPress={() => onChangeQuery(example)}
                 />
               ))}
-            </Row>
+            </ChipGroup>
           </>
         ) : (
           <Notice

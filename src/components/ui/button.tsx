@@ -23,7 +23,6 @@ interface ButtonProps {
   accessibilityLabel?: string;
   disabled?: boolean;
   isBusy?: boolean;
-  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,7 +34,6 @@ export function Button({
   accessibilityLabel = label,
   disabled,
   isBusy,
-  isCompact,
   style,
 }: ButtonProps) {
   const styles = useStyles();
@@ -47,7 +45,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+      style={[styles.button, styles[variant], style]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
@@ -55,7 +53,7 @@ export function Button({
         icon && <Icon name={icon} color={color} />
       )}
       <Text
-        variant={variant === 'link' || isCompact ? 'strong' : 'heading'}
+        variant={variant === 'link' ? 'strong' : 'heading'}
         color={color}
         align="center"
         style={styles.label}
@@ -111,7 +109,6 @@ const useStyles = createStyles((colors) => ({
   secondary: { backgroundColor: colors.accentTint },
   danger: { backgroundColor: colors.dangerTint },
   link: { minHeight: MINIMUM_TOUCH_SIZE, minWidth: MINIMUM_TOUCH_SIZE, paddingHorizontal: 0 },
-  compact: { minHeight: MINIMUM_TOUCH_SIZE, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
   iconButton: {
     width: MINIMUM_TOUCH_SIZE,

@@ -39,9 +39,9 @@ export function moveJob(tables: Tables, { position, taxLocation }: Job, { locali
     dutyStation: town,
     salaryOverride: isSameLocality ? position.salaryOverride : undefined,
   };
-  if (isSameLocality && !town) return { position: movedPosition, taxLocation };
-
   const stateCodes = listLocalityStateCodes(locality);
+  if (!town && (isSameLocality || stateCodes.length === 0)) return { position: movedPosition, taxLocation };
+
   const destination = town ?? {
     stateCode:
       stateCodes.find((code) => code === taxLocation.workStateCode) ??

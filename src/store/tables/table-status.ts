@@ -28,3 +28,7 @@ export const tableStatusRecord = createStoredRecord({
 export function updateTableStatus(changes: TableStatus): void {
   tableStatusRecord.updateValue((status) => ({ ...status, ...changes }));
 }
+
+export function dismissTableEffect(): void {
+  if (tableStatusRecord.getValue().unseenEffect) updateTableStatus({ unseenEffect: undefined });
+}

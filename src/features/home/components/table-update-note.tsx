@@ -1,6 +1,6 @@
 import { formatMoneyChange } from '@/components/format';
 import { Notice } from '@/components/ui';
-import { tableStatusRecord, updateTableStatus } from '@/store/tables/table-status';
+import { tableStatusRecord, dismissTableEffect } from '@/store/tables/table-status';
 
 export function TableUpdateNote() {
   const effect = tableStatusRecord.useSelector((status) => status.unseenEffect);
@@ -15,7 +15,7 @@ export function TableUpdateNote() {
       tone={effect.netChange > 0 ? 'success' : 'accent'}
       icon="cloud-done"
       message={`${subject}: ${change}`}
-      onDismiss={() => updateTableStatus({ unseenEffect: undefined })}
+      onDismiss={dismissTableEffect}
     />
   );
 }

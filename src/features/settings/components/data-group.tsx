@@ -7,7 +7,7 @@ import { createBackup } from '@/store/backup';
 import { useToday } from '@/store/clock';
 import { entitlementRecord } from '@/store/entitlement';
 import { usePersistence } from '@/store/persistence/persistence-context';
-import { tableStatusRecord, updateTableStatus } from '@/store/tables/table-status';
+import { tableStatusRecord, dismissTableEffect } from '@/store/tables/table-status';
 
 export function DataGroup() {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function DataGroup() {
   }
 
   function resetData() {
-    updateTableStatus({ unseenEffect: undefined });
+    dismissTableEffect();
     persistence
       .erase(
         persistence.records.filter((record) => record !== entitlementRecord && record !== tableStatusRecord),
