@@ -79,7 +79,7 @@ export function DatesForm({ submitLabel, onSaved }: { submitLabel: string; onSav
           <NumberField
             label="Military time bought back"
             unit="years"
-            hint="It adds to your annuity, but not to the supplement or an incentive."
+            hint="The part of that service that is military. It earns no supplement or incentive."
             value={otherService.militaryYears}
             onChange={(militaryYears) => setOtherService({ ...otherService, militaryYears })}
             onErrorChange={trackField('militaryYears')}
