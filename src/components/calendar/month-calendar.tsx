@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatMonthYear } from '@/components/format';
@@ -24,7 +24,7 @@ interface MonthCalendarProps {
   onSelectDay?: (date: CivilDate) => void;
 }
 
-export function MonthCalendar({
+export const MonthCalendar = memo(function MonthCalendar({
   calendar,
   provider,
   today,
@@ -73,7 +73,7 @@ export function MonthCalendar({
       </Sheet>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm, gap: spacing.xs },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 export interface SheetDraft<Draft> {
   /** Undefined while the sheet is closed. */
@@ -15,19 +15,22 @@ export interface SheetDraft<Draft> {
 /** Holds the form of a sheet outside it, so that an accidental swipe down loses nothing. */
 export function useSheetDraft<Draft extends object>(): SheetDraft<Draft> {
   const [state, setState] = useState<{ key: string; draft: Draft; isOpen: boolean; isChanged: boolean }>();
-  return {
-    draft: state?.isOpen ? state.draft : undefined,
-    open: (key, initialDraft) =>
-      setState((current) =>
-        current?.key === key && current.isChanged
-          ? { ...current, isOpen: true }
-          : { key, draft: initialDraft, isOpen: true, isChanged: false },
-      ),
-    update: (changes) =>
-      setState(
-        (current) => current && { ...current, draft: { ...current.draft, ...changes }, isChanged: true },
-      ),
-    close: () => setState((current) => current && { ...current, isOpen: false }),
-    finish: () => setState(undefined),
-  };
+  const actions = useMemo(
+    (): Omit<SheetDraft<Draft>, 'draft'> => ({
+      open: (key, initialDraft) =>
+        setState((current) =>
+          current?.key === key && current.isChanged
+            ? { ...current, isOpen: true }
+            : { key, draft: initialDraft, isOpen: true, isChanged: false },
+        ),
+      update: (changes) =>
+        setState(
+          (current) => current && { ...current, draft: { ...current.draft, ...changes }, isChanged: true },
+        ),
+      close: () => setState((current) => current && { ...current, isOpen: false }),
+      finish: () => setState(undefined),
+    }),
+    [],
+  );
+  return { ...actions, draft: state?.isOpen ? state.draft : undefined };
 }

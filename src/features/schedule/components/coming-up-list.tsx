@@ -1,4 +1,4 @@
-import { useMemo, type ComponentProps } from 'react';
+import { memo, useMemo, type ComponentProps } from 'react';
 
 import {
   formatDateRange,
@@ -70,7 +70,11 @@ interface ComingUpListProps {
   onSelectDay: (date: CivilDate) => void;
 }
 
-export function ComingUpList({ calendar, provider, onSelectDay }: ComingUpListProps) {
+export const ComingUpList = memo(function ComingUpList({
+  calendar,
+  provider,
+  onSelectDay,
+}: ComingUpListProps) {
   const today = useToday();
   const inputs = usePayInputs();
   const netPayText = useMemo(
@@ -92,4 +96,4 @@ export function ComingUpList({ calendar, provider, onSelectDay }: ComingUpListPr
       </ListGroup>
     </>
   );
-}
+});

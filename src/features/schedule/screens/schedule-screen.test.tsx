@@ -90,7 +90,8 @@ test('one tap sends the pay period’s premium hours to the Calculator', async (
   await openSchedule({ entries: createWheelEntries(1) });
   await press('Next pay period');
   await press('Send to Calculator');
+  await press(/^Extra hours/);
 
   // October 18 to 31 has seven 12-hour night shifts, limited to the basic 80 hours.
-  expect(await screen.findByDisplayValue('80')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Night hours')).toHaveDisplayValue('80');
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { MonthCalendar } from '@/components/calendar/month-calendar';
 import { usePremiumAction } from '@/components/premium/use-premium-action';
@@ -31,7 +31,12 @@ export function ScheduleScreen() {
   const monthStart = selectedMonthStart ?? getMonthStart(today);
   const isWheel = calendar.pattern.type === 'wheel';
 
-  const openDay = (date: CivilDate) => daySheet.open(date, { date, request: null });
+  // Stable, so that typing in the day sheet does not render the calendar again.
+  const { open: openDaySheet } = daySheet;
+  const openDay = useCallback(
+    (date: CivilDate) => openDaySheet(date, { date, request: null }),
+    [openDaySheet],
+  );
   const openExport = () => runPremiumAction(() => navigation.navigate('CalendarExport'));
 
   const actions = (

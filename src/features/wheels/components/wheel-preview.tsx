@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { MonthCalendar } from '@/components/calendar/month-calendar';
 import { formatNumber } from '@/components/format';
@@ -14,7 +14,9 @@ export function WheelPreview({ wheel }: { wheel: Wheel }) {
   const today = useToday();
   const provider = useProfile().payrollProvider;
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
-  const calendar = useMemo(() => createWheelCalendar(wheel), [wheel]);
+  // Deferred, so that typing and painting respond before the month renders again.
+  const previewedWheel = useDeferredValue(wheel);
+  const calendar = useMemo(() => createWheelCalendar(previewedWheel), [previewedWheel]);
   return (
     <>
       <SectionHeader
