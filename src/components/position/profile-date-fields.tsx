@@ -1,10 +1,13 @@
 import { DateField } from '@/components/ui';
-import { addYears, countFullYearsBetween, type CivilDate } from '@/domain/dates/civil-date';
+import { addYears, type CivilDate } from '@/domain/dates/civil-date';
 import type { Profile } from '@/domain/profile/profile';
+import {
+  checkBirthDate,
+  checkServiceDate,
+  MAXIMUM_WORKING_AGE,
+  MINIMUM_WORKING_AGE,
+} from '@/domain/retirement/date-checks';
 import { useToday } from '@/store/clock';
-
-const MINIMUM_WORKING_AGE = 14;
-const MAXIMUM_AGE = 100;
 
 interface ProfileDateFieldProps {
   profile: Pick<Profile, 'birthDate' | 'serviceComputationDate' | 'lastStepIncreaseDate'>;
@@ -14,24 +17,31 @@ interface ProfileDateFieldProps {
 }
 
 function isOfWorkingAge(birthDate: CivilDate | undefined, serviceDate: CivilDate | undefined): boolean {
-  return !birthDate || !serviceDate || countFullYearsBetween(birthDate, serviceDate) >= MINIMUM_WORKING_AGE;
+  return !birthDate || !serviceDate || checkServiceDate(serviceDate, birthDate) === undefined;
 }
 
 export function BirthDateField({ profile, onChange, ...fieldProps }: ProfileDateFieldProps) {
   const today = useToday();
+
+  function validateBirthDate(date: CivilDate): string | undefined {
+    const problem = checkBirthDate(date, today);
+    if (problem === 'too_young')
+      return `That would make you younger than ${MINIMUM_WORKING_AGE}. Check the year.`;
+    if (problem === 'too_old')
+      return `That would make you older than ${MAXIMUM_WORKING_AGE}. Check the year.`;
+    if (isOfWorkingAge(date, profile.serviceComputationDate)) return undefined;
+    return `That makes you under ${MINIMUM_WORKING_AGE} on your service date. Check both dates.`;
+  }
+
   return (
     <DateField
       {...fieldProps}
       label="Birth date"
       hint="Sets your TSP catch-up, life insurance rates and retirement dates."
       value={profile.birthDate}
-      minimumDate={addYears(today, -MAXIMUM_AGE)}
+      minimumDate={addYears(today, -MAXIMUM_WORKING_AGE)}
       maximumDate={addYears(today, -MINIMUM_WORKING_AGE)}
-      validate={(date) =>
-        isOfWorkingAge(date, profile.serviceComputationDate)
-          ? undefined
-          : `That makes you under ${MINIMUM_WORKING_AGE} on your service date. Check both dates.`
-      }
+      validate={validateBirthDate}
       onChange={(birthDate) => onChange({ birthDate })}
     />
   );
@@ -45,7 +55,7 @@ export function ServiceDateField({ profile, onChange, ...fieldProps }: ProfileDa
       label="Service computation date"
       hint="Block 31 of your SF-50, or your start date."
       value={profile.serviceComputationDate}
-      minimumDate={addYears(today, MINIMUM_WORKING_AGE - MAXIMUM_AGE)}
+      minimumDate={addYears(today, MINIMUM_WORKING_AGE - MAXIMUM_WORKING_AGE)}
       maximumDate={addYears(today, 1)}
       validate={(date) =>
         isOfWorkingAge(profile.birthDate, date)
@@ -65,7 +75,7 @@ export function LastStepDateField({ profile, onChange, ...fieldProps }: ProfileD
       label="Last step increase"
       hint="The effective date of your last step increase, promotion or hiring."
       value={profile.lastStepIncreaseDate}
-      minimumDate={addYears(today, MINIMUM_WORKING_AGE - MAXIMUM_AGE)}
+      minimumDate={addYears(today, MINIMUM_WORKING_AGE - MAXIMUM_WORKING_AGE)}
       maximumDate={addYears(today, 1)}
       onChange={(lastStepIncreaseDate) => onChange({ lastStepIncreaseDate })}
     />

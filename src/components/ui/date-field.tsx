@@ -52,10 +52,11 @@ export function DateField({
     // A two-digit year resolves to the century that ends at `maximumDate`.
     const date = parseDate(text, maximumDate ? addYears(maximumDate, -49) : today);
     if (date === null) return { error: 'Enter a real date as month/day/year, like 6/15/2019.' };
+    const error = validate?.(date);
+    if (error !== undefined) return { error };
     if (minimumDate && date < minimumDate) return { error: `Enter ${formatDate(minimumDate)} or later.` };
     if (maximumDate && date > maximumDate) return { error: `Enter ${formatDate(maximumDate)} or earlier.` };
-    const error = validate?.(date);
-    return error === undefined ? { value: date } : { error };
+    return { value: date };
   }
 
   const input = useParsedText({
