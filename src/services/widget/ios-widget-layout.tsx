@@ -1,11 +1,13 @@
 import { HStack, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
+  background,
   containerBackground,
   font,
   foregroundStyle,
   frame,
   lineLimit,
   minimumScaleFactor,
+  padding,
   privacySensitive,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
@@ -36,6 +38,11 @@ export function IosWidgetLayout(
 
   const colors = colorsByScheme[environment.colorScheme ?? 'light'];
   const isSmall = environment.widgetFamily === 'systemSmall';
+
+  // iOS 16 has neither content margins nor a container background.
+  const backgroundModifiers = environment.widgetContentMargins
+    ? [containerBackground(colors.background, 'widget')]
+    : [padding({ all: 16 }), background(colors.background)];
 
   const renderLine = (
     text: string,
@@ -70,7 +77,7 @@ export function IosWidgetLayout(
   );
 
   return (
-    <HStack spacing={16} modifiers={[homeLink, containerBackground(colors.background, 'widget')]}>
+    <HStack spacing={16} modifiers={[homeLink].concat(backgroundModifiers)}>
       {renderSection(entry.paycheck, colors.accent, isSmall ? entry.stepIncrease?.summary : undefined)}
       {!isSmall && entry.stepIncrease ? renderSection(entry.stepIncrease, colors.success) : null}
     </HStack>

@@ -79,6 +79,15 @@ describe('iOS', () => {
     expect(JSON.stringify(modifiers)).toContain(colors[colorScheme].background);
   });
 
+  test.each([
+    ['iOS 17', { widgetContentMargins: { top: 16 } }, ['widgetURL', 'containerBackground']],
+    ['iOS 16', {}, ['widgetURL', 'padding', 'background']],
+  ])('on %s the background uses modifiers that the system supports', (_, environment, expectedTypes) => {
+    const { entries, colors } = createSummary();
+    const { modifiers } = renderLayout({ entry: entries[0], colors }, environment).props;
+    expect([...modifiers].map((modifier) => modifier.$type)).toEqual(expectedTypes);
+  });
+
   test('a tap opens Home', () => {
     const { entries, colors } = createSummary();
     expect(JSON.stringify(renderLayout({ entry: entries[0], colors }, {}).props.modifiers)).toContain(
