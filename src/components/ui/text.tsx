@@ -1,4 +1,12 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import type { Ref } from 'react';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import {
   fontFamilies,
@@ -14,6 +22,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   weight?: FontWeight;
   align?: TextStyle['textAlign'];
+  ref?: Ref<NativeText>;
 }
 
 /** Display sizes are already large, so the system text size scales them less. */
@@ -25,22 +34,38 @@ const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
 /** Inter's tabular feature also widens hyphens and colons, so it applies only to text that is a figure. */
 const FIGURE_PATTERN = /^[\s\d$%+−×÷=.,hkM]+$/;
 
-export function Text({ variant = 'body', color = 'text', weight, align, style, ...textProps }: TextProps) {
+function getScaledSizes({ fontSize, lineHeight }: TextStyle, scale: number): TextStyle {
+  return { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  maxFontSizeMultiplier,
+  ...textProps
+}: TextProps) {
   const { colors } = useTheme();
   const { children } = textProps;
   const isFigure =
     typeof children === 'number' || (typeof children === 'string' && FIGURE_PATTERN.test(children));
+  const textStyle = [
+    typography[variant],
+    { color: colors[color], textAlign: align },
+    isFigure && TABULAR_DIGITS,
+    weight && { fontFamily: fontFamilies[weight] },
+    style,
+  ];
+  const maximumScale = maxFontSizeMultiplier ?? MAXIMUM_FONT_SCALES[variant] ?? DEFAULT_MAXIMUM_FONT_SCALE;
+
+  // Android limits `fontSize` to `maxFontSizeMultiplier` but not `lineHeight`, so both are scaled here.
+  if (Platform.OS === 'android' && PixelRatio.getFontScale() > maximumScale) {
+    const scaledSizes = getScaledSizes(StyleSheet.flatten(textStyle), maximumScale);
+    return <NativeText {...textProps} allowFontScaling={false} style={[textStyle, scaledSizes]} />;
+  }
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALES[variant] ?? DEFAULT_MAXIMUM_FONT_SCALE}
-      {...textProps}
-      style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        isFigure && TABULAR_DIGITS,
-        weight && { fontFamily: fontFamilies[weight] },
-        style,
-      ]}
-    />
+    <NativeText {...textProps} allowFontScaling maxFontSizeMultiplier={maximumScale} style={textStyle} />
   );
 }
