@@ -48,6 +48,7 @@ function createPlatformServices(fakes: FakeServices): Services {
     widget,
     documents: browserDocumentService,
     sharing: browserSharingService,
+    systemUi: fakes.systemUi,
     DatePicker: BrowserDatePicker,
     openSystemSettings: async () => showToast('On a phone this opens the system settings.'),
   });

@@ -7,6 +7,7 @@ import type { DevSettingsStore } from './dev-settings';
 import { createFakeDocumentService } from './documents.fake';
 import { createFakeNotificationService } from './notifications.fake';
 import { createFakeSharingService } from './sharing.fake';
+import { createFakeSystemUiService } from './system-ui.fake';
 import { createFakeWidgetService } from './widget.fake';
 
 const EVENTS_BEFORE_FAILURE = 5;
@@ -33,6 +34,7 @@ export function createFakeServices(settings: DevSettingsStore, baseClock: Clock)
     documents: createFakeDocumentService(),
     notifications: createFakeNotificationService(settings),
     sharing: createFakeSharingService(),
+    systemUi: createFakeSystemUiService(),
     widget: createFakeWidgetService(),
   };
 }

@@ -10,6 +10,7 @@ import { createDeviceNetworkService } from './network.device';
 import { createDeviceNotificationService } from './notifications.device';
 import type { Services } from './services';
 import { createDeviceSharingService } from './sharing.device';
+import { deviceSystemUiService } from './system-ui.device';
 import { createSecureTableSource } from './table-source.http';
 import { createDeviceWidgetService } from './widget/widget.device';
 
@@ -24,6 +25,7 @@ export function createDeviceServices(replacements: Partial<Services> = {}): Serv
     notifications: replacements.notifications ?? createDeviceNotificationService(),
     sharing: replacements.sharing ?? createDeviceSharingService(),
     storage: AsyncStorage,
+    systemUi: deviceSystemUiService,
     tableSource: createSecureTableSource(process.env.EXPO_PUBLIC_TABLES_URL),
     widget: replacements.widget ?? createDeviceWidgetService(),
     openSystemSettings: () => Linking.openSettings(),

@@ -9,6 +9,7 @@ import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
 import type { SharingService } from './sharing';
 import type { KeyValueStorage } from './storage';
+import type { SystemUiService } from './system-ui';
 import type { TableSource } from './table-source';
 import type { WidgetService } from './widget/widget';
 
@@ -22,6 +23,7 @@ export interface Services {
   notifications: NotificationService;
   sharing: SharingService;
   storage: KeyValueStorage;
+  systemUi: SystemUiService;
   /** Undefined when the build has no table address. */
   tableSource?: TableSource;
   widget: WidgetService;

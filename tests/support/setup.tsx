@@ -1,10 +1,13 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+
+// The library's own cleanup first yields to the event loop, where the app's timers would fire outside act().
+afterEach(cleanup);
 
 // A cold first render transforms every module that it evaluates.
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { Column, Icon, IconButton, Row, Text, Touchable, useChangeAnnouncement } from '@/components/ui';
 import { MINIMUM_TOUCH_SIZE, spacing } from '@/theme';
 
 interface PeriodSwitcherProps {
@@ -22,10 +22,11 @@ export function PeriodSwitcher({
   onPressTitle,
   hasPrevious = true,
 }: PeriodSwitcherProps) {
+  useChangeAnnouncement(title);
   const titles = (
     <Column gap={0} align="center">
       <Row gap={spacing.xs}>
-        <Text variant="heading" align="center" aria-live="polite" style={styles.title}>
+        <Text variant="heading" align="center" style={styles.title}>
           {title}
         </Text>
         {onPressTitle && <Icon name="chevron-down" size={14} color="textMuted" />}

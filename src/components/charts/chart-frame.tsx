@@ -92,7 +92,8 @@ export function ChartFrame(props: ChartFrameProps) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS maps only this spelling, not role="slider", to its adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={props.accessibilityLabel}
         aria-valuemin={0}
         aria-valuemax={itemCount - 1}

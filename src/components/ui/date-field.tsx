@@ -4,12 +4,11 @@ import { Keyboard } from 'react-native';
 import { formatDate } from '@/components/format';
 import { addYears, type CivilDate } from '@/domain/dates/civil-date';
 import { parseDate } from '@/domain/input/parse-date';
-import { useServices } from '@/services/services';
 import { useToday } from '@/store/clock';
-import { spacing, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { IconButton } from './button';
-import { Column } from './layout';
+import { DatePickerDialog } from './date-picker-dialog';
 import { InputAccessory, TextField, type FieldProps } from './text-field';
 import { useParsedText, type ParseResult } from './use-parsed-text';
 
@@ -38,10 +37,8 @@ export function DateField({
   validate,
   isRequired,
   placeholder = 'MM/DD/YYYY',
-  style,
   ...fieldProps
 }: DateFieldProps) {
-  const { DatePicker } = useServices();
   const { scheme } = useTheme();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -69,7 +66,7 @@ export function DateField({
   const isIncomplete = isFocused && !YEAR_TYPED_PATTERN.test(input.text);
 
   return (
-    <Column gap={spacing.sm} style={style}>
+    <>
       <TextField
         {...fieldProps}
         value={input.text}
@@ -88,27 +85,27 @@ export function DateField({
         trailing={
           <InputAccessory>
             <IconButton
-              icon={isPickerOpen ? 'checkmark' : 'calendar-outline'}
+              icon="calendar-outline"
               size={20}
-              accessibilityLabel={isPickerOpen ? 'Close the calendar' : `Calendar for ${fieldProps.label}`}
+              accessibilityLabel={`Calendar for ${fieldProps.label}`}
               onPress={() => {
                 Keyboard.dismiss();
-                setIsPickerOpen(!isPickerOpen);
+                setIsPickerOpen(true);
               }}
             />
           </InputAccessory>
         }
       />
-      {isPickerOpen && (
-        <DatePicker
-          value={value ?? (maximumDate && maximumDate < today ? maximumDate : today)}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
-          colorScheme={scheme}
-          onSelect={(date) => input.changeText(formatDate(date))}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </Column>
+      <DatePickerDialog
+        isOpen={isPickerOpen}
+        title={fieldProps.label}
+        value={value ?? (maximumDate && maximumDate < today ? maximumDate : today)}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        colorScheme={scheme}
+        onSelect={(date) => input.changeText(formatDate(date))}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
   );
 }

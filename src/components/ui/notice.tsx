@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme, type Tone } from '@/theme';
 
@@ -28,15 +29,29 @@ interface NoticeProps {
   icon?: IconName;
   action?: Action;
   onDismiss?: () => void;
+  /** Spoken by the screen reader on appearing, as the outcome of an action. Defaults to true for `danger`. */
+  isAnnounced?: boolean;
 }
 
 /** A tinted message: a confirmation, a warning or an error, with at most one action. */
-export function Notice({ message, title, tone = 'accent', icon, action, onDismiss }: NoticeProps) {
+export function Notice({
+  message,
+  title,
+  tone = 'accent',
+  icon,
+  action,
+  onDismiss,
+  isAnnounced = tone === 'danger',
+}: NoticeProps) {
   const { colors } = useTheme();
+
+  useEffect(() => {
+    if (isAnnounced) AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+  }, [isAnnounced, title, message]);
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />

@@ -1,20 +1,38 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useId, useLayoutEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type Text as NativeText,
+} from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { contentColumn, createStyles, MAXIMUM_CONTENT_WIDTH, radii, spacing } from '@/theme';
+import { useServices } from '@/services/services';
+import { createStyles, MAXIMUM_CONTENT_WIDTH, radii, spacing } from '@/theme';
 
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { useIsTopSheet } from './sheet-host';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 
 const EXIT_MILLISECONDS = 160;
@@ -22,12 +40,14 @@ const FULL_HEIGHT = ['100%'];
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called for the close button, a swipe down, a tap on the backdrop and Android's back button. */
+  /** Called for the close button, a swipe down, a backdrop tap, Android's back button, and leaving the screen. */
   onClose: () => void;
   title: string;
   subtitle?: string;
   /** Full height, for a search: the caller supplies the scrollable (`BottomSheetFlatList` or `SheetScrollView`). */
   isFullHeight?: boolean;
+  /** False leaves vertical drags to the content, such as a native wheel. The handle still drags the sheet. */
+  isContentDraggable?: boolean;
   children: ReactNode;
 }
 
@@ -54,6 +74,13 @@ export function Sheet(props: SheetProps) {
     Keyboard.dismiss();
     return () => Keyboard.dismiss();
   }, [isOpen]);
+
+  // The portal is above every screen, so an open sheet would also cover the screen that a deep link opens.
+  const screenNavigation = useContext(NavigationContext);
+  const handleScreenBlur = useEffectEvent(props.onClose);
+  useEffect(() => {
+    if (isOpen) return screenNavigation?.addListener('blur', () => handleScreenBlur());
+  }, [isOpen, screenNavigation]);
 
   useEffect(() => {
     if (isOpen || !visibleProps) return;
@@ -96,10 +123,20 @@ function Handle() {
   );
 }
 
-function SheetSurface({ isOpen, onClose, title, subtitle, isFullHeight = false, children }: SheetProps) {
+function SheetSurface({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  isFullHeight = false,
+  isContentDraggable = true,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const { systemUi } = useServices();
+  const titleRef = useRef<NativeText>(null);
   const isTopSheet = useIsTopSheet(isOpen);
   const topInset = insets.top + spacing.md;
   const exitStyle = useAnimatedStyle(() => ({
@@ -116,10 +153,14 @@ function SheetSurface({ isOpen, onClose, title, subtitle, isFullHeight = false, 
     return () => subscription.remove();
   }, [isOpen]);
 
+  function focusTitle(snapIndex: number) {
+    if (snapIndex === 0 && titleRef.current) systemUi.moveScreenReaderFocus(titleRef.current);
+  }
+
   const header = (
     <Row align="flex-start">
       <Column gap={2} fill style={styles.titles}>
-        <Text variant="figure" role="heading">
+        <Text ref={titleRef} variant="figure" role="heading">
           {title}
         </Text>
         {subtitle ? (
@@ -147,6 +188,7 @@ function SheetSurface({ isOpen, onClose, title, subtitle, isFullHeight = false, 
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        enableContentPanningGesture={isContentDraggable}
         enableBlurKeyboardOnGesture
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
@@ -157,6 +199,7 @@ function SheetSurface({ isOpen, onClose, title, subtitle, isFullHeight = false, 
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
+        onChange={focusTitle}
         onClose={isOpen ? onClose : undefined}
         style={{ marginHorizontal: Math.max(0, (width - MAXIMUM_CONTENT_WIDTH) / 2) }}
       >
@@ -173,28 +216,6 @@ function SheetSurface({ isOpen, onClose, title, subtitle, isFullHeight = false, 
         )}
       </BottomSheet>
     </Animated.View>
-  );
-}
-
-export function SheetScrollView({
-  children,
-  hasSidePadding,
-}: {
-  children: ReactNode;
-  hasSidePadding?: boolean;
-}) {
-  const insets = useSafeAreaInsets();
-  return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <Column
-        style={[
-          contentColumn,
-          { paddingBottom: insets.bottom + spacing.lg, paddingHorizontal: hasSidePadding ? spacing.lg : 0 },
-        ]}
-      >
-        {children}
-      </Column>
-    </BottomSheetScrollView>
   );
 }
 

@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { playSelectionHaptic } from '@/services/haptics';
 import { createStyles, radii } from '@/theme';
 
@@ -31,8 +33,9 @@ export function StepperRow({
 
   function changeBy(difference: number) {
     playSelectionHaptic();
-    const nextValue = Number((value + difference).toFixed(6));
-    onChange(Math.min(maximum, Math.max(minimum, nextValue)));
+    const nextValue = Math.min(maximum, Math.max(minimum, Number((value + difference).toFixed(6))));
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+    onChange(nextValue);
   }
 
   return (
@@ -53,7 +56,7 @@ export function StepperRow({
           disabled={value <= minimum}
           onPress={() => changeBy(-increment)}
         />
-        <Text variant="strong" align="center" aria-live="polite" style={styles.value}>
+        <Text variant="strong" align="center" style={styles.value}>
           {formatValue(value)}
         </Text>
         <IconButton

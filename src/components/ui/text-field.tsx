@@ -8,6 +8,7 @@ import { Icon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
+import { useChangeAnnouncement } from './use-change-announcement';
 
 export interface FieldProps {
   label: string;
@@ -19,6 +20,7 @@ export interface FieldProps {
 /** A label above an input, and its error or hint below. */
 export function Field({ label, hint, error, style, children }: FieldProps & { children: ReactNode }) {
   const note = error ?? hint;
+  useChangeAnnouncement(error);
   return (
     <Column gap={6} style={style}>
       <Text variant="caption" weight="medium" color="textMuted">

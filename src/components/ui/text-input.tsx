@@ -1,12 +1,18 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   View,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
 import { createStyles, radii, spacing, typography, useTheme } from '@/theme';
+
+import { SetFocusedFieldContext } from './sheet-scroll-view';
+
+/** Android paints `selectionColor` behind the selected text as given; iOS makes it translucent itself. */
+const SELECTION_ALPHA_SUFFIX = Platform.OS === 'android' ? '4D' : '';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style' | 'value' | 'onChange'> {
   accessibilityLabel: string;
@@ -32,18 +38,30 @@ export function TextInput({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
+  const setFocusedField = useContext(SetFocusedFieldContext);
+  const boxRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   // A sheet's portal delivers `value` one render late; echoing the typed text keeps the cursor in place.
   const [echo, setEcho] = useState<{ text: string; replacedValue: string }>();
   if (echo && echo.replacedValue !== value) setEcho(undefined);
 
+  // A worklet, because the sheet writes the keyboard's status to the same value on the UI thread.
+  function setSheetKeyboardTarget(target: number) {
+    sheetKeyboardState?.modify((state) => {
+      'worklet';
+      return { ...state, target };
+    });
+  }
+
   return (
-    <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.errorBox]}>
+    <View ref={boxRef} style={[styles.box, isFocused && styles.focusedBox, hasError && styles.errorBox]}>
       {leading}
       <NativeTextInput
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        selectionColor={colors.accent + SELECTION_ALPHA_SUFFIX}
+        selectionHandleColor={colors.accent}
+        cursorColor={colors.accent}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         returnKeyType={inputProps.multiline ? 'default' : 'done'}
@@ -55,12 +73,13 @@ export function TextInput({
           onChangeText(text);
         }}
         onFocus={(event) => {
-          const { target } = event.nativeEvent;
-          sheetKeyboardState?.set({ ...sheetKeyboardState.get(), target });
+          setSheetKeyboardTarget(event.nativeEvent.target);
+          setFocusedField?.(boxRef.current);
           setIsFocused(true);
           onFocus?.(event);
         }}
         onBlur={(event) => {
+          setFocusedField?.(null);
           setIsFocused(false);
           setEcho(undefined);
           onBlur?.(event);

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -50,7 +51,10 @@ export function ToastHost() {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <Animated.View
         entering={FadeInDown.duration(180)}
         style={[styles.toast, !action && styles.passiveToast]}
@@ -69,7 +73,7 @@ export function ToastHost() {
           />
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

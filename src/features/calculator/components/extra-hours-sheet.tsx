@@ -51,7 +51,7 @@ export function ExtraHoursSheet({ isOpen, onClose, calculation: { job, paycheck 
       <Card variant="hero">
         <Row justify="space-between" wrap>
           <Text color="textMuted">Take-home</Text>
-          <Text variant="figure" aria-live="polite">
+          <Text variant="figure" accessibilityLiveRegion="polite">
             {formatMoney(paycheck.net)}
           </Text>
         </Row>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -63,10 +64,12 @@ export function OnboardingScreen() {
     goBack?.();
     return goBack !== undefined;
   });
+  const isFocused = useIsFocused();
   useEffect(() => {
+    if (!isFocused) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
     return () => subscription.remove();
-  }, []);
+  }, [isFocused]);
 
   return (
     <Screen

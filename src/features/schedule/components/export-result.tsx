@@ -9,6 +9,7 @@ export function ExportResult({ result, totalCount }: { result: CalendarExportRes
     case 'completed':
       return (
         <Notice
+          isAnnounced
           tone="success"
           title={`${formatCount(result.writtenCount, 'event')} exported`}
           message="Find them under GradeStep in your calendar app. Export again whenever your schedule changes."
@@ -25,6 +26,7 @@ export function ExportResult({ result, totalCount }: { result: CalendarExportRes
     case 'denied':
       return (
         <Notice
+          isAnnounced
           tone="warning"
           title="GradeStep can’t use your calendar"
           message="In Settings, allow full access to Calendars, then try again. GradeStep changes only its own events."
@@ -34,6 +36,7 @@ export function ExportResult({ result, totalCount }: { result: CalendarExportRes
     case 'hidden':
       return (
         <Notice
+          isAnnounced
           tone="warning"
           title="The GradeStep calendar is hidden"
           message="Turn it on in your calendar app’s list of calendars, then try again."

@@ -35,5 +35,5 @@ const NOTICES: Partial<Record<PurchaseStatus, ComponentProps<typeof Notice>>> = 
 
 export function PurchaseNotice({ status }: { status: PurchaseStatus }) {
   const notice = NOTICES[status];
-  return notice ? <Notice {...notice} /> : null;
+  return notice ? <Notice {...notice} isAnnounced /> : null;
 }
