@@ -18,6 +18,7 @@ import { createDevSettingsStore, DEV_SETTINGS_KEY, type DevSettingsStore } from 
 import { createFakeServices, type FakeServices } from './fake-services';
 import { DevMenu } from './menu/dev-menu';
 import { addOfflineSwitch } from './network.fake';
+import { addSampleStatementSwitch } from './sample-statement';
 import { addWriteFailureSwitch } from './storage.fake';
 
 /** Restores and saves `settings`. Reads wait for the restore, so the first screen already has the dev date. */
@@ -63,6 +64,7 @@ export function createDevServices(): Services {
     ...services,
     billing: fakes.billing,
     clock: fakes.clock,
+    documents: addSampleStatementSwitch(services.documents, settings),
     network: addOfflineSwitch(services.network, settings),
     storage: createDevStorage(settings),
     // A getter, because the dev settings load after the services are created.

@@ -22,6 +22,7 @@ export interface DevSettings {
   calendarFailsMidway: boolean;
   areNotificationsDenied: boolean;
   storageWritesFail: boolean;
+  picksSampleStatement: boolean;
   isMenuButtonHidden: boolean;
 }
 
@@ -41,6 +42,7 @@ export function createDevSettingsStore(overrides: Partial<DevSettings> = {}): De
     calendarFailsMidway: false,
     areNotificationsDenied: false,
     storageWritesFail: false,
+    picksSampleStatement: false,
     isMenuButtonHidden: false,
     ...overrides,
   }));

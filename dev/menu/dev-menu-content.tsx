@@ -25,6 +25,7 @@ const DEVICE_SWITCHES: readonly [SwitchName, string][] = [
   ['isCalendarDenied', 'Deny the stand-in calendar'],
   ['calendarFailsMidway', 'Stand-in calendar fails midway'],
   ['storageWritesFail', 'Storage writes fail'],
+  ['picksSampleStatement', 'Import PDF picks the sample statement'],
 ];
 
 const PURCHASE_OUTCOMES: readonly { value: PurchaseOutcome; label: string }[] = [

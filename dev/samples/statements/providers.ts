@@ -123,7 +123,11 @@ export const EMPLOYEE_EXPRESS_PAGES: Page[] = [
       'Net Pay; 2,688.78; 56,464.38',
     ),
     createParagraph('EARNINGS'),
-    createTable([170, -50, -70, -70, -80], 'TYPE; RATE; HOURS; CURRENT; YTD', 'Regular; 53.98; 80.00; 4,318.40'),
+    createTable(
+      [170, -50, -70, -70, -80],
+      'TYPE; RATE; HOURS; CURRENT; YTD',
+      'Regular; 53.98; 80.00; 4,318.40',
+    ),
     createParagraph('DEDUCTIONS'),
     createTable(
       EXPRESS_DEDUCTION_WIDTHS,
@@ -145,7 +149,12 @@ export const EMPLOYEE_EXPRESS_PAGES: Page[] = [
       'FEGLI - Regular; ; ; 18.40; 386.40',
     ),
     createParagraph('BENEFITS PAID BY GOVT.'),
-    createTable([170, -70, -80], 'TYPE; CURRENT; YTD', 'FEHB; 324.76; 6,819.96', 'FERS/FRAE; 712.54; 14,963.34'),
+    createTable(
+      [170, -70, -80],
+      'TYPE; CURRENT; YTD',
+      'FEHB; 324.76; 6,819.96',
+      'FERS/FRAE; 712.54; 14,963.34',
+    ),
     createParagraph('LEAVE'),
     createTable(
       [90, -70, -70, -60, -60, -60, -70],
@@ -188,7 +197,12 @@ export const ACCESSIBLE_EXPRESS_PAGES: Page[] = [
 export const UNKNOWN_LAYOUT_PAGES: Page[] = [
   [
     createParagraph('Pay advice for Pat Placeholder', 'Period ending October 3, 2026'),
-    createTable([130, -70, -70], '; This period; Year to date', 'Gross pay; $4,318.40; $90,686.40', 'Net pay; $2,688.78; $56,464.38'),
+    createTable(
+      [130, -70, -70],
+      '; This period; Year to date',
+      'Gross pay; $4,318.40; $90,686.40',
+      'Net pay; $2,688.78; $56,464.38',
+    ),
     createTable(
       [130, -70, -70, 140, -70, -70],
       'Deductions; This period; Year to date; Employer contributions; This period; Year to date',

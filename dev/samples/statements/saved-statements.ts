@@ -18,7 +18,10 @@ const ARLINGTON_AMOUNTS = {
 };
 
 /** The `arlington` sample's statement for the period ending 2026-10-03. Net pay follows from `changedAmounts`. */
-export function createSampleStatement(changedAmounts: Amounts = {}, changes: Partial<Statement> = {}): Statement {
+export function createSampleStatement(
+  changedAmounts: Amounts = {},
+  changes: Partial<Statement> = {},
+): Statement {
   const { gross, ...deductions } = { ...ARLINGTON_AMOUNTS, ...changedAmounts };
   const lines = Object.entries(deductions).map(([code, amount]) => ({ code, amount }));
   return statementSchema.parse({

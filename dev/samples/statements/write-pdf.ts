@@ -2,7 +2,16 @@ import { PDFDocument, PDFHexString, StandardFonts } from 'pdf-lib';
 
 import type { TextItem } from '@/domain/statement/parser/rows';
 
-import { CELL_PADDING, createParagraph, FONT_SIZE, PAGE_HEIGHT, PAGE_MARGIN, PAGE_WIDTH, ROW_HEIGHT, type Page } from './layout';
+import {
+  CELL_PADDING,
+  createParagraph,
+  FONT_SIZE,
+  PAGE_HEIGHT,
+  PAGE_MARGIN,
+  PAGE_WIDTH,
+  ROW_HEIGHT,
+  type Page,
+} from './layout';
 import { DFAS_PAGES } from './providers';
 
 /** Positions every cell of `page`. `measureText` returns a width in points. */
@@ -42,7 +51,9 @@ async function writePasswordProtectedPdf(): Promise<Uint8Array> {
   const hash = PDFHexString.of('ab'.repeat(32));
   document.addPage();
   context.trailerInfo.ID = context.obj([hash, hash]);
-  context.trailerInfo.Encrypt = context.register(context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: hash, U: hash }));
+  context.trailerInfo.Encrypt = context.register(
+    context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: hash, U: hash }),
+  );
   return document.save({ useObjectStreams: false });
 }
 
@@ -52,7 +63,8 @@ export const INVALID_FILE_WRITERS = {
   password_protected: writePasswordProtectedPdf,
   damaged: async () => (await writePdf(DFAS_PAGES)).slice(0, 400),
   not_a_pdf: async () => new TextEncoder().encode('GROSS PAY,4318.40'),
-  not_a_statement: () => writePdf([[createParagraph('Example Dental invoice', 'Dental cleaning 120.00', 'Total 120.00')]]),
+  not_a_statement: () =>
+    writePdf([[createParagraph('Example Dental invoice', 'Dental cleaning 120.00', 'Total 120.00')]]),
   too_large: async () => new Uint8Array(10 * 1024 * 1024 + 1),
   too_many_pages: () => writePdf(Array.from({ length: 21 }, () => [])),
 };

@@ -42,16 +42,14 @@ export const scenes: Scene[] = [
     name: 'statement-import-progress',
     prepare: (page) => Promise.all([page.waitForEvent('filechooser'), press(page, 'Import PDF')]),
   },
-  ...Object.entries(INVALID_FILE_WRITERS).map(
-    ([failure, writeFile]): Scene => ({
-      ...LIST,
-      name: `statement-import-${failure.replaceAll('_', '-')}`,
-      async prepare(page) {
-        await importFile(page, await writeFile());
-        await page.getByRole('alert').waitFor();
-      },
-    }),
-  ),
+  ...Object.entries(INVALID_FILE_WRITERS).map(([failure, writeFile]): Scene => ({
+    ...LIST,
+    name: `statement-import-${failure.replaceAll('_', '-')}`,
+    async prepare(page) {
+      await importFile(page, await writeFile());
+      await page.getByRole('alert').waitFor();
+    },
+  })),
   {
     ...LIST,
     name: 'statement-review',
@@ -88,9 +86,19 @@ export const scenes: Scene[] = [
   }),
   createResultScene(
     'result-several',
-    createSampleStatement({ tsp_traditional: 431_84, federal_tax: 487_36, state_tax: 184_82, dental: 21_50, local_tax: 30_00, fers: 100_00 }),
+    createSampleStatement({
+      tsp_traditional: 431_84,
+      federal_tax: 487_36,
+      state_tax: 184_82,
+      dental: 21_50,
+      local_tax: 30_00,
+      fers: 100_00,
+    }),
     { height: 1500 },
   ),
-  createResultScene('result-unbalanced', { ...createSampleStatement({ fehb: 0 }), net: createSampleStatement().net }),
+  createResultScene('result-unbalanced', {
+    ...createSampleStatement({ fehb: 0 }),
+    net: createSampleStatement().net,
+  }),
   createResultScene('result-missing', createSampleStatement(), { path: 'statements/deleted' }),
 ];

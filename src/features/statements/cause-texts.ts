@@ -12,7 +12,8 @@ interface ChangeTexts {
 }
 
 const UNEXPLAINED_HINTS: Partial<Record<RowCode, string>> = {
-  gross: 'No step fits. Check your grade and locality, and look for overtime, an award, back pay or unpaid leave.',
+  gross:
+    'No step fits. Check your grade and locality, and look for overtime, an award, back pay or unpaid leave.',
   federal_tax: 'Compare the dependents, other income and deductions on your W-4 with the ones here.',
   state_tax: 'Check which state withholds your tax, and the status on your state form.',
   local_tax: 'Check your home and work towns under Deductions.',
@@ -24,12 +25,17 @@ const UNEXPLAINED_HINTS: Partial<Record<RowCode, string>> = {
 };
 
 export function getUnexplainedHint(code: RowCode): string {
-  return UNEXPLAINED_HINTS[code] ?? 'No single setting fits. It may be a one-time correction; your payroll office can say.';
+  return (
+    UNEXPLAINED_HINTS[code] ??
+    'No single setting fits. It may be a one-time correction; your payroll office can say.'
+  );
 }
 
 export function describeAmounts({ statementAmount, estimateAmount }: ComparisonRow): string {
-  const statementText = statementAmount === undefined ? 'has no such line' : `shows ${formatMoney(statementAmount)}`;
-  if (estimateAmount === undefined) return `Your statement ${statementText}, and the estimate has no such line.`;
+  const statementText =
+    statementAmount === undefined ? 'has no such line' : `shows ${formatMoney(statementAmount)}`;
+  if (estimateAmount === undefined)
+    return `Your statement ${statementText}, and the estimate has no such line.`;
   return statementAmount === undefined
     ? `The estimate shows ${formatMoney(estimateAmount)}, and your statement ${statementText}.`
     : `Your statement ${statementText} and the estimate ${formatMoney(estimateAmount)}.`;
@@ -43,7 +49,12 @@ function describeTsp(traditionalText: string | false, rothText: string | false):
     : { explanation: `That fits a TSP election of ${election}.`, actionLabel: `Use ${election}` };
 }
 
-function describeFegli({ hasBasic, hasOptionA, optionBMultiple, optionCMultiple }: FegliElection): ChangeTexts {
+function describeFegli({
+  hasBasic,
+  hasOptionA,
+  optionBMultiple,
+  optionCMultiple,
+}: FegliElection): ChangeTexts {
   if (!hasBasic) return { explanation: 'That fits waived life insurance.', actionLabel: 'Turn off FEGLI' };
   const options = [
     hasOptionA && 'Option A',
@@ -59,28 +70,44 @@ function describeFegli({ hasBasic, hasOptionA, optionBMultiple, optionCMultiple 
 export function describeChange(change: SettingChange): ChangeTexts {
   switch (change.kind) {
     case 'step':
-      return { explanation: `That is the pay of step ${change.step}.`, actionLabel: `Use step ${change.step}` };
+      return {
+        explanation: `That is the pay of step ${change.step}.`,
+        actionLabel: `Use step ${change.step}`,
+      };
     case 'fers': {
       const { name, hired } = RETIREMENT_PLAN_LABELS[change.retirementPlan];
       const rateName = change.isSpecialCategory ? `special category ${name} rate` : `${name} rate`;
-      return { explanation: `That fits the ${rateName} (${hired.toLowerCase()}).`, actionLabel: `Use the ${rateName}` };
+      return {
+        explanation: `That fits the ${rateName} (${hired.toLowerCase()}).`,
+        actionLabel: `Use the ${rateName}`,
+      };
     }
     case 'tsp_percent': {
       const { traditionalPercent, rothPercent } = change;
-      return describeTsp(traditionalPercent > 0 && `${traditionalPercent}%`, rothPercent > 0 && `${rothPercent}%`);
+      return describeTsp(
+        traditionalPercent > 0 && `${traditionalPercent}%`,
+        rothPercent > 0 && `${rothPercent}%`,
+      );
     }
     case 'tsp_amount': {
       const { traditionalAmount, rothAmount } = change;
-      return describeTsp(traditionalAmount > 0 && formatDollars(traditionalAmount), rothAmount > 0 && formatDollars(rothAmount));
+      return describeTsp(
+        traditionalAmount > 0 && formatDollars(traditionalAmount),
+        rothAmount > 0 && formatDollars(rothAmount),
+      );
     }
     case 'fehb':
       return change.premium > 0
-        ? { explanation: 'Your FEHB premium differs from the one saved here.', actionLabel: `Use ${formatMoney(change.premium)} as my premium` }
+        ? {
+            explanation: 'Your FEHB premium differs from the one saved here.',
+            actionLabel: `Use ${formatMoney(change.premium)} as my premium`,
+          }
         : { explanation: 'That fits no FEHB enrollment.', actionLabel: 'Remove my health plan' };
     case 'amount':
       return {
         explanation: 'This amount comes from your deductions here.',
-        actionLabel: change.amount > 0 ? `Use ${formatMoney(change.amount)} a paycheck` : 'Remove this deduction',
+        actionLabel:
+          change.amount > 0 ? `Use ${formatMoney(change.amount)} a paycheck` : 'Remove this deduction',
       };
     case 'fegli':
       return describeFegli(change.election);
@@ -94,8 +121,14 @@ export function describeChange(change: SettingChange): ChangeTexts {
       const form = change.kind === 'federal_extra' ? 'W-4' : 'state form';
       const amount = formatDollars(change.extraWithholding);
       return change.extraWithholding > 0
-        ? { explanation: `That fits ${amount} of extra withholding on your ${form}.`, actionLabel: `Use ${amount} extra on my ${form}` }
-        : { explanation: `That fits no extra withholding on your ${form}.`, actionLabel: 'Remove the extra withholding' };
+        ? {
+            explanation: `That fits ${amount} of extra withholding on your ${form}.`,
+            actionLabel: `Use ${amount} extra on my ${form}`,
+          }
+        : {
+            explanation: `That fits no extra withholding on your ${form}.`,
+            actionLabel: 'Remove the extra withholding',
+          };
     }
     case 'state_allowances': {
       const allowances = formatCount(change.allowanceCount, 'allowance');

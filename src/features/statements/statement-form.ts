@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import { formatDate } from '@/components/format';
 import { getPeriodEndOnOrBefore } from '@/domain/leave/leave-settings';
 import { ZERO_CENTS } from '@/domain/money/cents';
@@ -17,13 +19,16 @@ export const statementFormSchema = statementSchema
     if (lastPeriodEnd === null) {
       addError('periodEnd', 'Enter the last day of the pay period.');
     } else if (lastPeriodEnd !== periodEnd) {
-      addError('periodEnd', `No pay period ends that day. The one before it ended ${formatDate(lastPeriodEnd)}.`);
+      addError(
+        'periodEnd',
+        `No pay period ends that day. The one before it ended ${formatDate(lastPeriodEnd)}.`,
+      );
     }
     if (gross <= 0) addError('gross', 'Enter the gross pay.');
     if (net <= 0) addError('net', 'Enter the net pay.');
   });
 
-export type StatementDraft = Omit<Statement, 'periodEnd'> & { periodEnd: Statement['periodEnd'] | null };
+export type StatementDraft = z.output<typeof statementFormSchema>;
 
 /** An empty line for each deduction of `paycheck`, so that only the amounts need typing. */
 export function createBlankDraft(paycheck: Paycheck): StatementDraft {
@@ -41,7 +46,14 @@ export function createBlankDraft(paycheck: Paycheck): StatementDraft {
   };
 }
 
-export function createImportedDraft({ periodEnd, gross, lines, net, leave, extraHours }: ParsedStatement): StatementDraft {
+export function createImportedDraft({
+  periodEnd,
+  gross,
+  lines,
+  net,
+  leave,
+  extraHours,
+}: ParsedStatement): StatementDraft {
   return {
     id: createId(),
     source: 'pdf',

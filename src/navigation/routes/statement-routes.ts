@@ -15,5 +15,9 @@ export type StatementRouteParams = {
 export const statementRoutes: RouteDefinitions<StatementRouteParams> = {
   Statements: { getScreen: () => StatementsScreen, path: 'statements', isPremium: true },
   StatementEditor: { getScreen: () => StatementEditorScreen, isPremium: true },
-  StatementResult: { getScreen: () => StatementResultScreen, path: 'statements/:statementId', isPremium: true },
+  StatementResult: {
+    getScreen: () => StatementResultScreen,
+    path: 'statements/:statementId',
+    isPremium: true,
+  },
 };

@@ -59,7 +59,13 @@ function DifferenceCard({ label, row, explanation, action }: DifferenceCardProps
   );
 }
 
-export function CauseList({ statement, comparison }: { statement: Statement; comparison: StatementComparison }) {
+export function CauseList({
+  statement,
+  comparison,
+}: {
+  statement: Statement;
+  comparison: StatementComparison;
+}) {
   const navigation = useNavigation();
   const inputs = usePayInputs();
   const isLatestPeriod = useLatestStatement()?.periodEnd === statement.periodEnd;
@@ -71,7 +77,8 @@ export function CauseList({ statement, comparison }: { statement: Statement; com
 
   function renderCause({ row, change, otherResolvedCodes }: Cause) {
     const { explanation, actionLabel } = describeChange(change);
-    const otherLines = otherResolvedCodes.length > 0 && `It also explains ${joinWithAnd(otherResolvedCodes.map(getLabel))}.`;
+    const otherLines =
+      otherResolvedCodes.length > 0 && `It also explains ${joinWithAnd(otherResolvedCodes.map(getLabel))}.`;
     function applyChange() {
       saveInputs(applySettingChange(inputs, change));
       playSuccessHaptic();
@@ -89,7 +96,8 @@ export function CauseList({ statement, comparison }: { statement: Statement; com
   }
 
   function getReviewAction(code: RowCode): Action {
-    if (code === 'gross') return { label: 'Review my position', onPress: () => navigation.navigate('Profile') };
+    if (code === 'gross')
+      return { label: 'Review my position', onPress: () => navigation.navigate('Profile') };
     const section = DEDUCTION_SECTIONS[code] ?? 'insurance';
     return { label: 'Review my deductions', onPress: () => navigation.navigate('Deductions', { section }) };
   }
@@ -120,7 +128,12 @@ export function CauseList({ statement, comparison }: { statement: Statement; com
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.warningTint },
+  card: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.warningTint,
+  },
   title: { flex: 1 },
   action: { alignSelf: 'flex-start', marginVertical: -10 },
 }));

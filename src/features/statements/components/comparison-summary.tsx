@@ -6,7 +6,12 @@ import { spacing } from '@/theme';
 
 import { describeMatchCount } from '../line-texts';
 
-export function describeOutcome({ differingRows, isNetDifferent, netDifference, paycheck }: StatementComparison) {
+export function describeOutcome({
+  differingRows,
+  isNetDifferent,
+  netDifference,
+  paycheck,
+}: StatementComparison) {
   const lineCount = differingRows.length === 1 ? 'one line' : formatCount(differingRows.length, 'line');
   if (isNetDifferent) {
     return {

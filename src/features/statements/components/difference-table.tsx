@@ -14,7 +14,11 @@ interface TableRowProps {
   isTotal?: boolean;
 }
 
-function TableRow({ label, row: { statementAmount, estimateAmount, difference, isDifferent }, isTotal }: TableRowProps) {
+function TableRow({
+  label,
+  row: { statementAmount, estimateAmount, difference, isDifferent },
+  isTotal,
+}: TableRowProps) {
   const styles = useStyles();
   const isStacked = useIsLargeText();
   const cellStyle = isStacked ? styles.stackedCell : styles.cell;
@@ -59,7 +63,13 @@ export function DifferenceTable({ comparison, net }: { comparison: StatementComp
     <Card style={styles.table}>
       <Row aria-hidden gap={spacing.xs} justify="flex-end" style={styles.row}>
         {['Statement', 'Estimate'].map((title) => (
-          <Text key={title} variant="label" color="textMuted" align="right" style={isStacked ? styles.stackedCell : styles.cell}>
+          <Text
+            key={title}
+            variant="label"
+            color="textMuted"
+            align="right"
+            style={isStacked ? styles.stackedCell : styles.cell}
+          >
             {title}
           </Text>
         ))}
@@ -73,7 +83,12 @@ export function DifferenceTable({ comparison, net }: { comparison: StatementComp
       <Divider />
       <TableRow
         label="Net pay"
-        row={{ statementAmount: net, estimateAmount: paycheck.net, difference: netDifference, isDifferent: isNetDifferent }}
+        row={{
+          statementAmount: net,
+          estimateAmount: paycheck.net,
+          difference: netDifference,
+          isDifferent: isNetDifferent,
+        }}
         isTotal
       />
     </Card>

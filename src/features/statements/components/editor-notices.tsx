@@ -14,7 +14,11 @@ const LAYOUT_NAMES: Record<StatementLayout, string> = {
   unknown: 'PDF',
 };
 
-export function ImportNotice({ statement: { layout, lines, hasMoreStatements } }: { statement: ParsedStatement }) {
+export function ImportNotice({
+  statement: { layout, lines, hasMoreStatements },
+}: {
+  statement: ParsedStatement;
+}) {
   const isKnownLayout = layout !== 'unknown';
   const sentences = [
     isKnownLayout ? 'Look them over, then compare.' : 'The layout is unfamiliar, so check each amount.',
@@ -33,10 +37,18 @@ export function ImportNotice({ statement: { layout, lines, hasMoreStatements } }
 function describeSum(amounts: StatementAmounts) {
   const imbalance = calculateImbalance(amounts);
   if (amounts.gross === 0) {
-    return { icon: 'information-circle-outline', color: 'textMuted', text: 'Use this period’s amounts, not year to date.' } as const;
+    return {
+      icon: 'information-circle-outline',
+      color: 'textMuted',
+      text: 'Use this period’s amounts, not year to date.',
+    } as const;
   }
   if (amounts.net === 0) {
-    return { icon: 'calculator-outline', color: 'textMuted', text: `Gross pay less deductions is ${formatMoney(calculateNet(amounts))}.` } as const;
+    return {
+      icon: 'calculator-outline',
+      color: 'textMuted',
+      text: `Gross pay less deductions is ${formatMoney(calculateNet(amounts))}.`,
+    } as const;
   }
   return imbalance === 0
     ? ({ icon: 'checkmark-circle', color: 'success', text: 'The lines add up to net pay.' } as const)

@@ -17,7 +17,10 @@ const FAILURE_TEXTS: Record<ImportFailure, { title: string; message: string }> =
     message: 'Save a copy without the password, and import that.',
   },
   damaged: { title: 'This PDF is damaged', message: 'Download it again from your payroll site.' },
-  not_a_pdf: { title: 'This file isn’t a PDF', message: 'On your payroll site, save or print the statement as a PDF.' },
+  not_a_pdf: {
+    title: 'This file isn’t a PDF',
+    message: 'On your payroll site, save or print the statement as a PDF.',
+  },
   not_a_statement: {
     title: 'This doesn’t look like a pay statement',
     message: 'Choose an Earnings and Leave Statement that shows gross pay, deductions and net pay.',
@@ -30,11 +33,16 @@ const FAILURE_TEXTS: Record<ImportFailure, { title: string; message: string }> =
     title: `This PDF has more than ${MAXIMUM_PDF_PAGE_COUNT} pages`,
     message: 'Download the statement of one pay period.',
   },
-  unreadable: { title: 'This file couldn’t be opened', message: 'If it’s in cloud storage, download it to this phone first.' },
+  unreadable: {
+    title: 'This file couldn’t be opened',
+    message: 'If it’s in cloud storage, download it to this phone first.',
+  },
 };
 
 function ImportProgress({ progress, onCancel }: { progress: PdfProgress | undefined; onCancel: () => void }) {
-  const statusText = progress ? `Reading page ${progress.pageNumber} of ${progress.pageCount}` : 'Opening your PDF';
+  const statusText = progress
+    ? `Reading page ${progress.pageNumber} of ${progress.pageCount}`
+    : 'Opening your PDF';
   return (
     <Card>
       <Row>
@@ -49,7 +57,10 @@ function ImportProgress({ progress, onCancel }: { progress: PdfProgress | undefi
         </Column>
         <Button variant="link" label="Cancel" onPress={onCancel} />
       </Row>
-      <ProgressBar fraction={progress ? progress.pageNumber / progress.pageCount : 0} accessibilityLabel={statusText} />
+      <ProgressBar
+        fraction={progress ? progress.pageNumber / progress.pageCount : 0}
+        accessibilityLabel={statusText}
+      />
     </Card>
   );
 }
@@ -69,7 +80,9 @@ export function ImportCard() {
   if (state.status === 'reading') return <ImportProgress progress={state.progress} onCancel={cancelImport} />;
   return (
     <Column>
-      {state.status === 'failed' && <Notice tone="danger" {...FAILURE_TEXTS[state.failure]} onDismiss={cancelImport} />}
+      {state.status === 'failed' && (
+        <Notice tone="danger" {...FAILURE_TEXTS[state.failure]} onDismiss={cancelImport} />
+      )}
       <AdaptiveRow gap={spacing.sm}>
         <Column fill>
           <Button label="Import PDF" onPress={startImport} />

@@ -11,7 +11,10 @@ export function LeaveOffer({ statement: { periodEnd, leave } }: { statement: Sta
   const settings = leaveRecord.useValue();
 
   function selectNewHours(hours: number | undefined, saved: LeaveSettings['annual']) {
-    const isOutdated = !saved || saved.periodEndDate < periodEnd || (saved.periodEndDate === periodEnd && saved.hours !== hours);
+    const isOutdated =
+      !saved ||
+      saved.periodEndDate < periodEnd ||
+      (saved.periodEndDate === periodEnd && saved.hours !== hours);
     return isOutdated ? hours : undefined;
   }
 

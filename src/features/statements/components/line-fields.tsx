@@ -2,9 +2,29 @@ import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, CardHeader, Column, IconButton, ListGroup, ListRow, MoneyField, Notice, Row, Sheet, showToast, SwitchRow } from '@/components/ui';
+import {
+  Button,
+  Card,
+  CardHeader,
+  Column,
+  IconButton,
+  ListGroup,
+  ListRow,
+  MoneyField,
+  Notice,
+  Row,
+  Sheet,
+  showToast,
+  SwitchRow,
+} from '@/components/ui';
 import { ZERO_CENTS, type Cents } from '@/domain/money/cents';
-import { DEDUCTION_CODES, MAXIMUM_LINE_COUNT, MAXIMUM_STATEMENT_AMOUNT_CENTS, type DeductionCode, type StatementLine } from '@/domain/statement/statement';
+import {
+  DEDUCTION_CODES,
+  MAXIMUM_LINE_COUNT,
+  MAXIMUM_STATEMENT_AMOUNT_CENTS,
+  type DeductionCode,
+  type StatementLine,
+} from '@/domain/statement/statement';
 import { spacing } from '@/theme';
 
 import type { StatementFormProps } from '../hooks/use-statement-form';
@@ -42,7 +62,8 @@ export function LineFields({ form: { control, draft, changeField, trackField } }
     <Card>
       <CardHeader title="Deductions" icon="remove-circle-outline" />
       {fields.map((field, index) => {
-        const line = draft.lines[index] ?? field;
+        const line = draft.lines[index];
+        if (!line) return null;
         const label = getStatementLineLabel(field);
         return (
           <Column key={field.id} gap={spacing.sm}>
@@ -57,7 +78,13 @@ export function LineFields({ form: { control, draft, changeField, trackField } }
                 style={styles.amount}
               />
               <Column style={styles.removeButton}>
-                <IconButton icon="trash-outline" size={20} color="textMuted" accessibilityLabel={`Remove ${label}`} onPress={() => removeLine(index, line)} />
+                <IconButton
+                  icon="trash-outline"
+                  size={20}
+                  color="textMuted"
+                  accessibilityLabel={`Remove ${label}`}
+                  onPress={() => removeLine(index, line)}
+                />
               </Column>
             </Row>
             {field.code === 'unclassified' && (
@@ -71,9 +98,21 @@ export function LineFields({ form: { control, draft, changeField, trackField } }
         );
       })}
       {fields.length < MAXIMUM_LINE_COUNT && (
-        <Button variant="secondary" icon="add" label="Add a deduction" onPress={() => setSheetTarget('new')} />
+        <Button
+          variant="secondary"
+          icon="add"
+          label="Add a deduction"
+          onPress={() => setSheetTarget('new')}
+        />
       )}
-      {!hasRefund && <SwitchRow title="A line is negative, like a refund" emphasis="muted" isOn={allowsRefunds} onChange={setAllowsRefunds} />}
+      {!hasRefund && (
+        <SwitchRow
+          title="A line is negative, like a refund"
+          emphasis="muted"
+          isOn={allowsRefunds}
+          onChange={setAllowsRefunds}
+        />
+      )}
       <Sheet
         isOpen={sheetTarget !== undefined}
         onClose={() => setSheetTarget(undefined)}
@@ -82,7 +121,12 @@ export function LineFields({ form: { control, draft, changeField, trackField } }
       >
         <ListGroup variant="inset">
           {SELECTABLE_CODES.map((code) => (
-            <ListRow key={code} title={CODE_LABELS[code]} hasChevron={false} onPress={() => selectCode(code)} />
+            <ListRow
+              key={code}
+              title={CODE_LABELS[code]}
+              hasChevron={false}
+              onPress={() => selectCode(code)}
+            />
           ))}
         </ListGroup>
       </Sheet>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useFieldErrors } from '@/components/ui';
 import { addDays } from '@/domain/dates/civil-date';
@@ -11,10 +11,18 @@ import type { Statement } from '@/domain/statement/statement';
 import { useToday } from '@/store/clock';
 import { usePayInputs } from '@/store/profile';
 
-import { createBlankDraft, createImportedDraft, statementFormSchema, type StatementDraft } from '../statement-form';
+import {
+  createBlankDraft,
+  createImportedDraft,
+  statementFormSchema,
+  type StatementDraft,
+} from '../statement-form';
 
 /** The form of a saved statement, an imported one, or else a blank one for the last period that was paid. */
-export function useStatementForm(savedStatement: Statement | undefined, parsedStatement: ParsedStatement | undefined) {
+export function useStatementForm(
+  savedStatement: Statement | undefined,
+  parsedStatement: ParsedStatement | undefined,
+) {
   const inputs = usePayInputs();
   const today = useToday();
   const [defaultValues] = useState((): StatementDraft => {
@@ -25,12 +33,13 @@ export function useStatementForm(savedStatement: Statement | undefined, parsedSt
     const lastPayday = getPaydayForWorkDate(addDays(nextPeriod.startDate, -1), payrollProvider);
     return createBlankDraft(calculatePaycheck(inputs, lastPayday));
   });
-  const { control, formState, setValue, handleSubmit } = useForm<StatementDraft>({
+  const { control, formState, setValue, handleSubmit } = useForm({
     defaultValues,
-    resolver: zodResolver(statementFormSchema) as Resolver<StatementDraft>,
+    resolver: zodResolver(statementFormSchema),
   });
   const { hasErrors: hasInvalidText, trackField } = useFieldErrors();
-  const changeField: typeof setValue = (name, value) => setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const changeField: typeof setValue = (name, value) =>
+    setValue(name, value, { shouldDirty: true, shouldValidate: true });
 
   return {
     control,

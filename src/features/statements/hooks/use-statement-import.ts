@@ -23,7 +23,10 @@ export function useStatementImport(onParsed: (statement: ParsedStatement) => voi
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function pickAndRead(signal: AbortSignal) {
-    const document = await documents.pickDocument({ mimeType: 'application/pdf', maximumBytes: MAXIMUM_PDF_BYTES });
+    const document = await documents.pickDocument({
+      mimeType: 'application/pdf',
+      maximumBytes: MAXIMUM_PDF_BYTES,
+    });
     if (document.status !== 'picked') return document;
     return readStatementPdf(document.bytes, today, {
       signal,
@@ -41,7 +44,11 @@ export function useStatementImport(onParsed: (statement: ParsedStatement) => voi
     if (controller.signal.aborted) return;
 
     const { status } = result;
-    setState(status === 'parsed' || status === 'cancelled' ? { status: 'idle' } : { status: 'failed', failure: status });
+    setState(
+      status === 'parsed' || status === 'cancelled'
+        ? { status: 'idle' }
+        : { status: 'failed', failure: status },
+    );
     if (status === 'parsed') onParsed(result.statement);
   }
 

@@ -3,7 +3,16 @@ import { useEffect, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, DateField, MoneyField, Row, Screen, showToast, UnsavedChangesGuard } from '@/components/ui';
+import {
+  Button,
+  Card,
+  DateField,
+  MoneyField,
+  Row,
+  Screen,
+  showToast,
+  UnsavedChangesGuard,
+} from '@/components/ui';
 import { addYears } from '@/domain/dates/civil-date';
 import { getPayPeriod } from '@/domain/dates/pay-periods';
 import { MAXIMUM_STATEMENT_AMOUNT_CENTS } from '@/domain/statement/statement';
@@ -57,7 +66,7 @@ function SummaryFields({ form: { draft, errors, changeField, trackField } }: Sta
 
 export function StatementEditorScreen() {
   const navigation = useNavigation();
-  const { params } = useRoute<RouteProp<ReactNavigation.RootParamList, 'StatementEditor'>>();
+  const { params } = useRoute<RouteProp<Pick<ReactNavigation.RootParamList, 'StatementEditor'>>>();
   const savedStatement = useStatement(params?.statementId);
   const parsedStatement = params?.parsedStatement;
   const form = useStatementForm(savedStatement, parsedStatement);

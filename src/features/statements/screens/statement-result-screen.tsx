@@ -27,7 +27,7 @@ function describeEstimate({ position, years, extraHours }: Paycheck): string {
 
 export function StatementResultScreen() {
   const navigation = useNavigation();
-  const { params } = useRoute<RouteProp<ReactNavigation.RootParamList, 'StatementResult'>>();
+  const { params } = useRoute<RouteProp<Pick<ReactNavigation.RootParamList, 'StatementResult'>>>();
   // Stays on screen during the closing animation.
   const [deletedStatement, setDeletedStatement] = useState<Statement>();
   const statement = useStatement(params.statementId) ?? deletedStatement;
@@ -40,7 +40,10 @@ export function StatementResultScreen() {
           icon="receipt-outline"
           title="Statement not found"
           message="It may have been deleted."
-          action={{ label: 'See my statements', onPress: () => navigation.navigate('Statements', undefined, { pop: true }) }}
+          action={{
+            label: 'See my statements',
+            onPress: () => navigation.navigate('Statements', undefined, { pop: true }),
+          }}
         />
       </Screen>
     );
@@ -84,7 +87,9 @@ export function StatementResultScreen() {
       <DifferenceTable comparison={comparison} net={statement.net} />
       <LeaveOffer statement={statement} />
       <Footnote icon="calculator-outline">{describeEstimate(paycheck)}</Footnote>
-      {statement.source === 'pdf' && <Footnote icon="lock-closed-outline">The PDF was read once and not kept.</Footnote>}
+      {statement.source === 'pdf' && (
+        <Footnote icon="lock-closed-outline">The PDF was read once and not kept.</Footnote>
+      )}
       <Button variant="danger" label="Delete statement" onPress={removeStatement} />
     </Screen>
   );
