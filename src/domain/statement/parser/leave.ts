@@ -7,6 +7,22 @@ const MAXIMUM_HEADER_CELL_COUNT = 60;
 const OTHER_BALANCE_PATTERN = /PRIOR|BEGIN|LOSE|PROJ/;
 const LABELLED_BALANCE_PATTERN = /(?:ENDING|CURRENT|LEAVE) BALANCE ?:? (\S+)/;
 
+/** The word "BALANCE" ends a title, even when the next title follows as closely as a word would. */
+function listHeaderCells({ words, cells }: Row): Span[] {
+  const headerCells: Span[] = [];
+  for (const word of words) {
+    const previous = headerCells.at(-1);
+    const startsCell = cells.some(({ left }) => left === word.left);
+    if (!previous || startsCell || previous.text.endsWith('BALANCE')) {
+      headerCells.push({ ...word });
+    } else {
+      previous.text += ` ${word.text}`;
+      previous.right = word.right;
+    }
+  }
+  return headerCells;
+}
+
 /** A column's title can be stacked over several rows, as in "PRIOR YR" above "BALANCE". */
 function isEndingBalanceColumn(column: Span, headerCells: Span[]): boolean {
   const title = joinText(headerCells.filter(({ left, right }) => left < column.right && right > column.left));
@@ -16,7 +32,7 @@ function isEndingBalanceColumn(column: Span, headerCells: Span[]): boolean {
 function readBalance(row: Row, headerCells: Span[]): number | undefined {
   const balanceText =
     LABELLED_BALANCE_PATTERN.exec(joinText(row.words))?.[1] ??
-    row.words.find((word) => {
+    row.words.findLast((word) => {
       const column = parseHundredths(word.text) !== undefined && findAlignedSpan(word, headerCells);
       return column && isEndingBalanceColumn(column, headerCells);
     })?.text;
@@ -30,7 +46,7 @@ function readBalance(row: Row, headerCells: Span[]): number | undefined {
 export function findLeaveBalances(allRows: readonly Row[], tableRows: readonly Row[]): Statement['leave'] {
   const headerCells = tableRows
     .slice(0, Math.max(0, tableRows.findIndex(hasNumber)))
-    .flatMap((row) => row.cells)
+    .flatMap(listHeaderCells)
     .slice(0, MAXIMUM_HEADER_CELL_COUNT);
 
   function findBalance(labelPattern: RegExp): number | undefined {

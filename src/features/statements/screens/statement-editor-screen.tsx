@@ -1,6 +1,5 @@
 import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import type { FieldErrors } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -85,7 +84,7 @@ export function StatementEditorScreen() {
     setIsSaved(true);
   }
 
-  function showFirstError({ periodEnd, gross, net }: FieldErrors<StatementDraft>) {
+  function showFirstError({ periodEnd, gross, net }: typeof form.errors) {
     showToast((periodEnd ?? gross ?? net)?.message ?? 'Check the amounts.');
   }
 
