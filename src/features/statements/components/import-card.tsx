@@ -85,7 +85,7 @@ export function ImportCard() {
       )}
       <AdaptiveRow gap={spacing.sm}>
         <Column fill>
-          <Button label="Import PDF" onPress={startImport} />
+          <Button label="Import PDF" onPress={() => void startImport()} />
         </Column>
         <Column fill>
           <Button variant="secondary" label="Type lines" onPress={openBlankForm} />
