@@ -1,5 +1,7 @@
+import { formatDate } from '@/components/format';
 import { DateField } from '@/components/ui';
-import { addYears, type CivilDate } from '@/domain/dates/civil-date';
+import { findOverdueStepIncrease } from '@/domain/career/step-increase';
+import { addYears, getYear, type CivilDate } from '@/domain/dates/civil-date';
 import type { Profile } from '@/domain/profile/profile';
 import {
   checkBirthDate,
@@ -7,11 +9,13 @@ import {
   MAXIMUM_WORKING_AGE,
   MINIMUM_WORKING_AGE,
 } from '@/domain/retirement/date-checks';
+import { getFederalRules } from '@/domain/tables/selectors';
 import { useToday } from '@/store/clock';
+import { useTables } from '@/store/tables/active-tables';
 
 interface ProfileDateFieldProps {
-  profile: Pick<Profile, 'birthDate' | 'serviceComputationDate' | 'lastStepIncreaseDate'>;
-  onChange: (changes: ProfileDateFieldProps['profile']) => void;
+  profile: Profile;
+  onChange: (changes: Pick<Profile, 'birthDate' | 'serviceComputationDate' | 'lastStepIncreaseDate'>) => void;
   onErrorChange?: (error: string | undefined) => void;
   error?: string;
 }
@@ -69,11 +73,30 @@ export function ServiceDateField({ profile, onChange, ...fieldProps }: ProfileDa
 
 export function LastStepDateField({ profile, onChange, ...fieldProps }: ProfileDateFieldProps) {
   const today = useToday();
+  const rules = getFederalRules(useTables(), getYear(today));
+  const {
+    position: { step },
+    lastStepIncreaseDate = today,
+  } = profile;
+
+  function validateStepDate(date: CivilDate): string | undefined {
+    const increase = findOverdueStepIncrease(rules, step, date, today);
+    return (
+      increase &&
+      `Step ${increase.nextStep} would have begun on ${formatDate(increase.effectiveDate)}. Enter the date that step ${step} began, or update your step in your profile.`
+    );
+  }
+
   return (
     <DateField
       {...fieldProps}
       label="Last step increase"
-      hint="The effective date of your last step increase, promotion or hiring."
+      hint={
+        lastStepIncreaseDate > today
+          ? `Step ${step} begins on this date. If you’re already at step ${step}, enter when it began.`
+          : 'The effective date of your last step increase, promotion or hiring.'
+      }
+      validate={validateStepDate}
       value={profile.lastStepIncreaseDate}
       minimumDate={addYears(today, MINIMUM_WORKING_AGE - MAXIMUM_WORKING_AGE)}
       maximumDate={addYears(today, 1)}

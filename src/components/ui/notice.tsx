@@ -28,18 +28,21 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: Action;
+  /** Shown beside `action`. */
+  secondaryAction?: Action;
   onDismiss?: () => void;
   /** Spoken by the screen reader on appearing, as the outcome of an action. Defaults to true for `danger`. */
   isAnnounced?: boolean;
 }
 
-/** A tinted message: a confirmation, a warning or an error, with at most one action. */
+/** A tinted message: a confirmation, a warning or an error that can offer actions. */
 export function Notice({
   message,
   title,
   tone = 'accent',
   icon,
   action,
+  secondaryAction,
   onDismiss,
   isAnnounced = tone === 'danger',
 }: NoticeProps) {
@@ -65,7 +68,12 @@ export function Notice({
         >
           {message}
         </Text>
-        {action && <Button variant="link" {...action} style={styles.action} />}
+        {action && (
+          <View style={styles.actions}>
+            <Button variant="link" {...action} />
+            {secondaryAction && <Button variant="link" {...secondaryAction} />}
+          </View>
+        )}
       </Column>
       {onDismiss && (
         <View style={styles.dismiss}>
@@ -85,6 +93,12 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: spacing.md, borderRadius: radii.button },
   message: { paddingTop: 1 },
-  action: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -10 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    marginTop: -spacing.xs,
+    marginBottom: -10,
+  },
   dismiss: { margin: -spacing.md, marginLeft: -spacing.sm },
 });

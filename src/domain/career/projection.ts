@@ -13,7 +13,7 @@ import type { CareerSettings } from './career-settings';
 import { getDefaultGradeInterval, getNextGrade, type GradeInterval } from './ladder';
 import { calculatePromotion, type Promotion } from './promotion';
 import { getRaiseFactor } from './salary-path';
-import { getNextStepIncrease } from './step-increase';
+import { applyStepIncreases, getNextStepIncrease } from './step-increase';
 
 /** A promotion taken after the next step increase, when that lands on a higher step. */
 export interface LaterPromotion {
@@ -49,18 +49,6 @@ export interface Career {
   milestones: [Milestone, ...Milestone[]];
 }
 
-/** Applies the step increases that took effect before `today` and are not yet in the profile. */
-function applyPastStepIncreases(profile: Profile, payTable: PayTable, rules: FederalRules, today: CivilDate) {
-  let { position, lastStepIncreaseDate: stepDate } = profile;
-  let increase = stepDate && getNextStepIncrease(rules, position.step, stepDate);
-  while (increase && increase.effectiveDate < today) {
-    position = changeStep(payTable, position, increase.nextStep);
-    stepDate = increase.effectiveDate;
-    increase = getNextStepIncrease(rules, position.step, stepDate);
-  }
-  return { position, stepDate };
-}
-
 function findLaterPromotion(
   payTable: PayTable,
   promotion: Promotion,
@@ -94,7 +82,15 @@ export function projectCareer(
     );
   const addTimeInGrade = (date: CivilDate) => addDays(date, timeInGradeWeeks * DAYS_PER_WEEK);
 
-  const current = applyPastStepIncreases(profile, payTable, rules, today);
+  // An increase that takes effect today stays on the timeline.
+  const current = profile.lastStepIncreaseDate
+    ? applyStepIncreases(
+        { payTable, rules },
+        profile.position,
+        profile.lastStepIncreaseDate,
+        addDays(today, -1),
+      )
+    : { position: profile.position, stepDate: undefined };
   let { position } = current;
   let waitingStart = current.stepDate ?? getPayPeriodStart(today);
   const plannedDate = nextPromotion?.grade === position.grade ? nextPromotion.date : undefined;

@@ -1,7 +1,7 @@
 import { getFederalRules } from '@/domain/tables/selectors';
 import { bundledTables } from '@/store/tables/bundled-tables';
 
-import { getNextStepIncrease } from './step-increase';
+import { findOverdueStepIncrease, getNextStepIncrease } from './step-increase';
 
 const rules = getFederalRules(bundledTables, 2026);
 
@@ -23,4 +23,12 @@ test('a wait that ends inside a pay period takes effect with the next one', () =
 
 test('step 10 has no increase', () => {
   expect(getNextStepIncrease(rules, 10, '2026-01-11')).toBeUndefined();
+});
+
+test('an increase that took effect years ago is overdue', () => {
+  expect(findOverdueStepIncrease(rules, 2, '2019-06-15', '2027-01-10')?.effectiveDate).toBe('2020-06-21');
+});
+
+test('an increase that took effect last month is not overdue', () => {
+  expect(findOverdueStepIncrease(rules, 2, '2025-12-14', '2027-01-10')).toBeUndefined();
 });

@@ -1,6 +1,9 @@
-import { addDays, DAYS_PER_WEEK, type CivilDate } from '../dates/civil-date';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, type CivilDate } from '../dates/civil-date';
 import { getPayPeriodStartOnOrAfter } from '../dates/pay-periods';
+import type { Position } from '../pay/position';
+import { changeStep } from '../pay/salary';
 import type { FederalRules } from '../tables/federal-rules-schema';
+import type { PayTable } from '../tables/pay-table-schema';
 
 export interface StepIncrease {
   nextStep: number;
@@ -31,4 +34,35 @@ export function getNextStepIncrease(
     eligibleDate,
     effectiveDate: getPayPeriodStartOnOrAfter(eligibleDate),
   };
+}
+
+/** `position`, whose step began on `stepDate`, after every step increase that takes effect on or before `date`. */
+export function applyStepIncreases(
+  { payTable, rules }: { payTable: PayTable; rules: FederalRules },
+  position: Position,
+  stepDate: CivilDate,
+  date: CivilDate,
+): { position: Position; stepDate: CivilDate } {
+  // Every paycheck calls this, so the usual case returns before any date is formatted.
+  const waitingDays = (getWaitingWeeks(rules, position.step) ?? Infinity) * DAYS_PER_WEEK;
+  if (countDaysBetween(stepDate, date) < waitingDays) return { position, stepDate };
+
+  const increase = getNextStepIncrease(rules, position.step, stepDate);
+  if (!increase || increase.effectiveDate > date) return { position, stepDate };
+  const nextPosition = changeStep(payTable, position, increase.nextStep);
+  return applyStepIncreases({ payTable, rules }, nextPosition, increase.effectiveDate, date);
+}
+
+/** Time for payroll to process an increase, during which the user's records can still show the old step. */
+const PROCESSING_DAYS = 90;
+
+/** The increase that should long since have ended `step`, which shows that `stepDate` is not the start of `step`. */
+export function findOverdueStepIncrease(
+  rules: FederalRules,
+  step: number,
+  stepDate: CivilDate,
+  today: CivilDate,
+): StepIncrease | undefined {
+  const increase = getNextStepIncrease(rules, step, stepDate);
+  return increase && addDays(increase.effectiveDate, PROCESSING_DAYS) < today ? increase : undefined;
 }

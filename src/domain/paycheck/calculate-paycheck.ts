@@ -4,13 +4,13 @@ import {
   getAgeAtYearEnd,
   getElectedAmounts,
 } from '../benefits/tsp';
-import { getWaitingWeeks } from '../career/step-increase';
-import { countDaysBetween, DAYS_PER_WEEK, getYear } from '../dates/civil-date';
+import { applyStepIncreases } from '../career/step-increase';
+import { getYear } from '../dates/civil-date';
 import type { Payday } from '../dates/pay-dates';
 import type { Cents } from '../money/cents';
 import { NO_EXTRA_HOURS, type ExtraHours } from '../pay/extra-hours';
 import type { Position } from '../pay/position';
-import { calculateSalary, changeStep } from '../pay/salary';
+import { calculateSalary } from '../pay/salary';
 import type { PayTable } from '../tables/pay-table-schema';
 import { getFederalRules, getPayTable, getStateTaxRules } from '../tables/selectors';
 import { createFegliLines, createFersLine, createPretaxBenefitLines, createTspLines } from './benefit-lines';
@@ -27,17 +27,13 @@ import {
 import { reduceDeductions } from './shortfall';
 import { calculateTaxes } from './tax-lines';
 
-/** The position before the last step increase, the current one, or one step higher once the waiting period is over. */
+/** The position before the last step increase, or the current one with every increase whose wait is over. */
 function getPositionInEffect({ profile, payday, rules }: PaycheckContext, payTable: PayTable): Position {
   const { position, previousPosition, lastStepIncreaseDate } = profile;
   if (lastStepIncreaseDate === undefined) return position;
   if (payday.period.startDate < lastStepIncreaseDate) return previousPosition ?? position;
-
-  const waitingWeeks = getWaitingWeeks(rules, position.step);
-  if (waitingWeeks === undefined) return position;
-  const isWaitOver =
-    countDaysBetween(lastStepIncreaseDate, payday.period.startDate) >= waitingWeeks * DAYS_PER_WEEK;
-  return isWaitOver ? changeStep(payTable, position, position.step + 1) : position;
+  return applyStepIncreases({ payTable, rules }, position, lastStepIncreaseDate, payday.period.startDate)
+    .position;
 }
 
 function calculateTsp(context: PaycheckContext, basicPay: Cents, pretaxBenefits: Cents) {

@@ -4,6 +4,7 @@ import type { DeductionLine } from './lines';
 import { sumLines, type Paycheck } from './paycheck';
 
 export type NetChangeReason =
+  | 'promotion'
   | 'step_increase'
   | 'new_pay_table'
   | 'extra_hours'
@@ -83,7 +84,8 @@ function findTspReason(
 
 function listPayReasons(paycheck: Paycheck, previous: Paycheck): NetChangeReason[] {
   const reasons: NetChangeReason[] = [];
-  if (paycheck.position.step !== previous.position.step) reasons.push('step_increase');
+  if (paycheck.position.grade !== previous.position.grade) reasons.push('promotion');
+  else if (paycheck.position.step !== previous.position.step) reasons.push('step_increase');
   if (paycheck.years.payTable !== previous.years.payTable) reasons.push('new_pay_table');
   if (hasExtraHours(paycheck.extraHours)) reasons.push('extra_hours');
   else if (hasExtraHours(previous.extraHours)) reasons.push('extra_hours_end');

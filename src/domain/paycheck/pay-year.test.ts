@@ -149,3 +149,15 @@ describe('getTspOutlook', () => {
     expect(getOutlook({}, '2026-12-10').maximumElection).toBeUndefined();
   });
 });
+
+test('a promotion to the same step is the reason for its change in net pay', () => {
+  const previousPosition = { grade: 11, step: 4, localityCode: 'DCB' };
+  const payYear = getYear2026({ profile: { previousPosition, lastStepIncreaseDate: '2026-05-31' } });
+  expect(findFirstPayDate(payYear, 'promotion')).toBe('2026-06-18');
+});
+
+test('every unconfirmed step increase is paid', () => {
+  // Step 5 from 2023-01-15 and step 6 from 2025-01-12.
+  const payYear = getYear2026({ profile: { lastStepIncreaseDate: '2021-01-17' } });
+  expect(payYear.paychecks[0]?.position.step).toBe(6);
+});

@@ -36,14 +36,19 @@ function isSamePosition(left: Position, right: Position): boolean {
   );
 }
 
+export function isSameGradeAndStep(left: Position, right: Position): boolean {
+  return left.grade === right.grade && left.step === right.step;
+}
+
 /** The same person in `job`. The wait for a step increase carries over only at the same grade and step. */
 export function applyJob(profile: Profile, { position, taxLocation }: Job): Profile {
-  const isSameStep = position.grade === profile.position.grade && position.step === profile.position.step;
   return {
     ...profile,
     position,
     taxLocation,
-    lastStepIncreaseDate: isSameStep ? profile.lastStepIncreaseDate : undefined,
+    lastStepIncreaseDate: isSameGradeAndStep(position, profile.position)
+      ? profile.lastStepIncreaseDate
+      : undefined,
     previousPosition: isSamePosition(position, profile.position) ? profile.previousPosition : undefined,
   };
 }

@@ -1,5 +1,5 @@
 import { createOutlook } from '../../../tests/support/retirement-outlook';
-import { projectRetirementIncome } from './retirement-income';
+import { listRetirementMilestones, projectRetirementIncome } from './retirement-income';
 
 function getIncome(
   age: number,
@@ -38,4 +38,9 @@ test('TSP withdrawals wait until 60 after a separation before the year of age 55
 
 test('yearly raises do not inflate an annuity in today’s dollars', () => {
   expect(getIncome(57, 0, '2037-06-30', 3)?.annuity).toBeLessThanOrEqual(2826_00);
+});
+
+test('today replaces a past minimum retirement age among the milestones', () => {
+  const milestones = listRetirementMilestones(createOutlook({ profile: { birthDate: '1968-03-15' } }));
+  expect(milestones.map(({ age }) => age)).toEqual(['now', 60, 62]);
 });

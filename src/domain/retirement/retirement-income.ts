@@ -137,7 +137,7 @@ export function projectRetirementIncome(
 }
 
 export interface RetirementMilestone {
-  age: Requirement['age'];
+  age: Requirement['age'] | 'now';
   date: CivilDate;
   annuity: Annuity | undefined;
   tspBalance: Cents;
@@ -145,11 +145,16 @@ export interface RetirementMilestone {
   income: MonthlyIncome;
 }
 
-/** Retiring at the MRA, at 60 and at 62, for those birthdays that are still ahead. */
+/** Retiring at the MRA, at 60 and at 62, for those birthdays that are still ahead. Today replaces a past MRA. */
 export function listRetirementMilestones(outlook: RetirementOutlook): RetirementMilestone[] {
   const { facts, career } = outlook;
-  return MILESTONE_AGES.flatMap((age) => {
-    const date = getDateAtAge(facts.birthDate, age, career.rules);
+  const birthdays = MILESTONE_AGES.map((age) => ({
+    age,
+    date: getDateAtAge(facts.birthDate, age, career.rules),
+  }));
+  const isPastMra = getDateAtAge(facts.birthDate, 'mra', career.rules) < career.today;
+  const candidates = isPastMra ? [{ age: 'now' as const, date: career.today }, ...birthdays] : birthdays;
+  return candidates.flatMap(({ age, date }) => {
     if (date < career.today || date < facts.serviceDate) return [];
     const { annuity, tspBalance, incomeByAge, startIndex } = projectRetirementIncome(
       outlook,

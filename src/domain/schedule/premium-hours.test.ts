@@ -9,7 +9,7 @@ import { resolvePremiumRates } from '../pay/hourly-rates';
 import { positionSchema } from '../pay/position';
 import { getFederalRules, getPayTableForYear } from '../tables/selectors';
 import { createWheelPattern } from './pattern';
-import { getPremiumHours } from './premium-hours';
+import { getExcessHours, getPremiumHours } from './premium-hours';
 import { listCommonDaysOff, summarizeWheel } from './wheel-summary';
 
 const rules = getFederalRules(bundledTables, 2026).pay;
@@ -125,5 +125,17 @@ describe('summarizeWheel', () => {
   it('estimates no premium pay for 24-hour tours', () => {
     const shifts = [{ code: 'D', name: 'Tour', color: 'blue', startMinute: 420, hours: 24 } as const];
     expect(summarizeWheel(createTestWheel('D--', { shifts }), rates, '2027-01-10').premiums).toBeNull();
+  });
+});
+
+describe('getExcessHours', () => {
+  it('counts the hours above 80', () => {
+    const calendar = createTestCalendar({ wheel: createTestWheel('DDDDDD-') });
+    expect(getExcessHours(calendar, rules, PERIOD_WITHOUT_HOLIDAY)).toBe(16);
+  });
+
+  it('is zero for a period below 80 hours', () => {
+    const calendar = createTestCalendar({ wheel: createTestWheel('DDDD---') });
+    expect(getExcessHours(calendar, rules, PERIOD_WITHOUT_HOLIDAY)).toBe(0);
   });
 });

@@ -48,6 +48,20 @@ export function roundHours(hours: number): number {
   return Math.round(hours * 100) / 100;
 }
 
+/** The hours scheduled above the basic 80 in the pay period beginning on `periodStartDate`. */
+export function getExcessHours(
+  calendar: WorkCalendar,
+  rules: PremiumHourRules,
+  periodStartDate: CivilDate,
+): number {
+  const startDayIndex = toDayIndex(periodStartDate);
+  let scheduledHours = 0;
+  for (let dayIndex = startDayIndex; dayIndex < startDayIndex + DAYS_PER_PAY_PERIOD; dayIndex++) {
+    scheduledHours += calendar.getShift(dayIndex)?.hours ?? 0;
+  }
+  return roundHours(Math.max(0, scheduledHours - rules.biweeklyHours));
+}
+
 /**
  * The premium hours of the shifts that start in the pay period beginning on `periodStartDate`.
  * A shift above 8 hours is treated as a compressed tour, so all of it counts. Overtime is not derived from a pattern.

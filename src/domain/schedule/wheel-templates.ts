@@ -38,6 +38,7 @@ const FIREFIGHTER_STARTS = { D: 7 };
 export const WHEEL_TEMPLATES: readonly WheelTemplate[] = [
   createTemplate('Panama 2-2-3', 'DD--DDD--DD---', 12, TWELVE_HOUR_STARTS),
   createTemplate('Panama 2-2-3, rotating', 'DD--DDD--DD---NN--NNN--NN---', 12, TWELVE_HOUR_STARTS),
+  createTemplate('Panama 2-2-3, nights', 'NN--NNN--NN---', 12, TWELVE_HOUR_STARTS),
   createTemplate('DuPont', 'NNNN---DDD-NNN---DDDD-------', 12, TWELVE_HOUR_STARTS),
   createTemplate('4 on, 4 off', 'DDDD----', 12, TWELVE_HOUR_STARTS),
   createTemplate('4 on, 4 off, rotating', 'DDDD----NNNN----', 12, TWELVE_HOUR_STARTS),

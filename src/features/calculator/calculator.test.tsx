@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { profileRecord } from '@/store/profile';
+
+import { SAMPLE_PROFILES } from '../../../dev/samples/profiles';
+import { createEntry } from '../../../dev/samples/seed';
 import { enterText, openTab, press, renderApp } from '../../../tests/support/render-app';
 
 async function openCalculator(seed = {}) {
@@ -121,4 +125,22 @@ test('a purchase continues to the pay summary, which is shared as an image', asy
   await press('Start free trial');
   await press('Share image');
   expect(services.sharing.sharedImageCount).toBe(1);
+});
+
+test('a trial can become the profile’s position', async () => {
+  await openCalculator();
+  await tryGrade13();
+  await press('Make it mine');
+  await openTab('Home');
+  expect(screen.getByText('GS-13 step 4 · Arlington, VA')).toBeOnTheScreen();
+});
+
+test('a missing local tax that is added for the user’s own job is saved', async () => {
+  const { profile } = SAMPLE_PROFILES.maryland;
+  const taxLocation = { ...profile.taxLocation, homeLocalCodes: [] };
+  await openCalculator({ entries: [createEntry(profileRecord, { ...profile, taxLocation })] });
+  await press('Add local tax');
+  await press('Type a local tax rate');
+  await enterText('Other local tax rate', '3');
+  expect(profileRecord.getValue()?.taxLocation.typedLocalPercent).toBe(3);
 });

@@ -68,3 +68,20 @@ test('the widget receives the paycheck that Home shows', async () => {
   const { services } = await renderApp();
   await waitFor(() => expect(services.widget.summary?.entries[0].paycheck.figure).toBe('$2,713.78'));
 });
+
+test('a promotion does not raise the paycheck for the period before it', async () => {
+  await renderApp({ date: '2027-01-10' });
+  await press(/^Edit profile/);
+  await press(/^Grade,/);
+  await press(/^GS-13,/);
+  await enterText('Last step increase', '1/10/2027');
+  await press('Save');
+  expect(await screen.findByText('This paycheck covers a pay period at GS-12 step 4.')).toBeOnTheScreen();
+});
+
+test('a step date that is too old for the step is refused with the reason', async () => {
+  await renderApp({ sample: 'applicant' });
+  await press(/^Get step increase reminders/);
+  await enterText('Last step increase', '6/15/2019');
+  expect(screen.getByText(/^Step 2 would have begun on Jun 21, 2020/)).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import type { Paycheck } from '@/domain/paycheck/paycheck';
 
 function describeReason(reason: NetChangeReason, { position, years, tsp }: Paycheck): string {
   const descriptions: Record<NetChangeReason, string> = {
+    promotion: `GS-${position.grade} pay starts`,
     step_increase: `Step ${position.step} pay starts`,
     new_pay_table: `${years.payTable} pay rates start`,
     extra_hours: 'Extra hours are paid',

@@ -41,15 +41,18 @@ export function useRetirementOutlook(): RetirementOutlook | undefined {
   );
 }
 
-/** The lump sum for the chosen separation date, on typed hours or else on the leave tracker's balance for that date. */
+/**
+ * The lump sum on typed hours, or else on the leave tracker's balance for the separation date. That date defaults to a
+ * retirement date chosen in another tool, and otherwise to today.
+ */
 export function useLeaveCashOut() {
   const inputs = usePayInputs();
   const career = useCareer();
   const { pattern } = useSavedWorkCalendar();
-  const { cashOutDate, cashOutHours } = retirementRecord.useValue();
+  const { cashOutDate, cashOutHours, retirementDate } = retirementRecord.useValue();
   const { birthDate, serviceComputationDate: serviceDate } = inputs.profile;
   const separationDate = resolveSeparationDate(
-    cashOutDate,
+    cashOutDate ?? retirementDate,
     career.today,
     { birthDate, serviceDate },
     career.today,

@@ -19,9 +19,8 @@ export function summarizeExtraHours(hours: ExtraHours): string {
   const usedNames = FIELD_NAMES.filter((name) => hours[name] > 0);
   const [firstName] = usedNames;
   if (!firstName) return 'None';
-  return usedNames.length === 1
-    ? `${formatNumber(hours[firstName])} ${firstName}`
-    : `${usedNames.length} kinds`;
+  const firstText = `${formatNumber(hours[firstName])} ${firstName === 'sunday' ? 'Sunday' : firstName}`;
+  return usedNames.length === 1 ? firstText : `${firstText} + more`;
 }
 
 /** The message for `hours` after an edit of `editedName`, which can also invalidate the night hours. */

@@ -10,17 +10,17 @@ import {
   type SalaryPart,
 } from '@/components/paycheck';
 import { Button, ListGroup, ListRow, SectionHeader } from '@/components/ui';
-import type { Salary } from '@/domain/pay/salary';
+import { listSalaryAdjustments, type SalaryAdjustment } from '@/domain/pay/salary-adjustments';
 
 import { explainNetPay, explainYearlyGross } from '../explain-totals';
 import type { Calculation } from '../hooks/use-calculation';
 import { getPeriodSplit, PERIOD_TEXTS, scaleYearlyAmount, type Period } from '../period';
 
-function getSalaryNote({ source, tableRate }: Salary): string | undefined {
-  if (source === 'override') return 'From your SF-50';
-  if (tableRate.isCapped) return 'At the federal pay cap';
-  return source === 'special_rate' ? 'Special rate, instead of locality pay' : undefined;
-}
+const ADJUSTMENT_TEXTS: Record<SalaryAdjustment['kind'], { title: string; subtitle: string }> = {
+  special_rate: { title: 'Special rate', subtitle: 'What it pays above the locality rate' },
+  pay_cap: { title: 'Federal pay cap', subtitle: 'No GS salary can be higher' },
+  override: { title: 'Your SF-50', subtitle: 'Its difference from the table' },
+};
 
 interface PayBreakdownProps {
   calculation: Calculation;
@@ -67,10 +67,17 @@ export function PayBreakdown({ calculation, period, onExplain }: PayBreakdownPro
           value={formatDollarsChange(salary.tableRate.localityAdjustment)}
           onPress={explainPart('locality')}
         />
+        {listSalaryAdjustments(salary).map(({ kind, amount }) => (
+          <ListRow
+            key={kind}
+            {...ADJUSTMENT_TEXTS[kind]}
+            value={formatDollarsChange(amount)}
+            onPress={explainPart('salary')}
+          />
+        ))}
         <ListRow
           title="Salary"
           titleNote={`${formatMoney(paycheck.hourlyRate)} an hour`}
-          subtitle={getSalaryNote(salary)}
           emphasis="plain"
           value={formatDollars(salary.annualRate)}
           onPress={explainPart('salary')}

@@ -5,12 +5,15 @@ import { formatMoney } from '@/components/format';
 import { PaycheckNotices } from '@/components/pay-summary/paycheck-notices';
 import { ExplanationSheet, type EditTarget, type Explanation } from '@/components/paycheck';
 import { PositionEditor } from '@/components/position/position-editor';
-import { IconButton, Notice, Screen, SelectButton } from '@/components/ui';
+import { IconButton, Screen, SelectButton } from '@/components/ui';
+import type { TaxLocation } from '@/domain/tax/tax-location';
+import { updateProfile } from '@/store/profile';
 
 import { CalculatorLinks } from '../components/calculator-links';
 import { ExtraHoursSheet, summarizeExtraHours } from '../components/extra-hours-sheet';
 import { PayBreakdown } from '../components/pay-breakdown';
 import { TakeHomeCard } from '../components/take-home-card';
+import { TrialNotice } from '../components/trial-notice';
 import { useCalculation } from '../hooks/use-calculation';
 import { useTrialParams } from '../hooks/use-trial-params';
 import { getPeriodSplit, PERIOD_TEXTS, type Period } from '../period';
@@ -25,6 +28,12 @@ export function CalculatorScreen() {
   const [isEditingHours, setIsEditingHours] = useState(false);
   useTrialParams();
   useEffect(() => resetTrial, []);
+
+  /** A local tax that the user's own job lacks is a fault of the profile, not a trial. */
+  function fillLocalTaxGap(taxLocation: TaxLocation) {
+    if (isProfileJob) updateProfile({ taxLocation });
+    updateTrial({ job: isProfileJob ? undefined : { ...job, taxLocation } });
+  }
 
   function editTarget(target: EditTarget) {
     if (target === 'hours') setIsEditingHours(true);
@@ -68,18 +77,8 @@ export function CalculatorScreen() {
           />
         )}
       </PositionEditor>
-      {!isProfileJob && (
-        <Notice
-          icon="flask"
-          message="You’re trying a position. Your profile hasn’t changed."
-          action={{ label: 'Back to my position', onPress: () => updateTrial({ job: undefined }) }}
-        />
-      )}
-      <PaycheckNotices
-        job={job}
-        paycheck={paycheck}
-        onChangeTaxLocation={(taxLocation) => updateTrial({ job: { ...job, taxLocation } })}
-      />
+      {!isProfileJob && <TrialNotice job={job} />}
+      <PaycheckNotices job={job} paycheck={paycheck} onChangeTaxLocation={fillLocalTaxGap} />
       <PayBreakdown calculation={calculation} period={period} onExplain={setExplanation} />
       <CalculatorLinks calculation={calculation} />
       <ExtraHoursSheet

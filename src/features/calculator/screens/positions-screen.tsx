@@ -4,18 +4,17 @@ import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, ListGroup, ListRow, Screen, Sheet, showToast } from '@/components/ui';
-import { applyJob } from '@/domain/profile/profile';
 import { deletePosition, renamePosition, savedPositionsRecord, type SavedPosition } from '@/store/positions';
-import { profileRecord, useProfile } from '@/store/profile';
 
 import { PositionNameSheet } from '../components/position-name-sheet';
 import { SavedPositionCard } from '../components/saved-position-card';
+import { useMakeCurrent } from '../hooks/use-make-current';
 import { updateTrial } from '../trial-store';
 
 export function PositionsScreen() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const profile = useProfile();
+  const makeCurrent = useMakeCurrent();
   const savedPositions = savedPositionsRecord.useValue();
   const [menuPosition, setMenuPosition] = useState<SavedPosition>();
   const [renamedPosition, setRenamedPosition] = useState<SavedPosition>();
@@ -25,15 +24,6 @@ export function PositionsScreen() {
   function loadPosition({ position, taxLocation }: SavedPosition) {
     updateTrial({ job: { position, taxLocation } });
     openCalculator();
-  }
-
-  function makeCurrent(savedPosition: SavedPosition) {
-    profileRecord.setValue(applyJob(profile, savedPosition));
-    updateTrial({ job: undefined });
-    showToast('Your profile now uses this position', {
-      label: 'Undo',
-      onPress: () => profileRecord.setValue(profile),
-    });
   }
 
   function removePosition(savedPosition: SavedPosition) {

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { ComparisonBars } from '@/components/charts';
 import { formatCount, formatDollars, formatDollarsChange, formatPercent } from '@/components/format';
 import {
@@ -7,7 +9,7 @@ import {
   ToolHero,
   type TableRow,
 } from '@/components/tools';
-import { Card, Screen, SectionHeader, StatRow, StepperRow } from '@/components/ui';
+import { Card, Notice, Screen, SectionHeader, StatRow, StepperRow } from '@/components/ui';
 import { COMPARISON_LIMITS, type PrivateOffer } from '@/domain/comparison/comparison-settings';
 import { compareAmounts } from '@/domain/comparison/difference';
 import type { Compensation, PrivateSectorComparison } from '@/domain/comparison/private-sector';
@@ -94,6 +96,7 @@ function listRows(comparison: PrivateSectorComparison): Record<'total' | 'takeHo
 }
 
 export function PrivateSectorScreen() {
+  const navigation = useNavigation();
   const { job, offer, comparison } = usePrivateSectorComparison();
   const { federal, private: privateJob, breakEven } = comparison;
   const changeOffer = (changes: Partial<PrivateOffer>) =>
@@ -119,12 +122,12 @@ export function PrivateSectorScreen() {
         <StatRow
           stats={[
             {
-              label: 'Offer’s total',
+              label: 'Offer vs. GS, in total',
               value: formatDollarsChange(totalChange),
               color: totalChange < 0 ? 'danger' : 'success',
             },
             {
-              label: 'Offer’s take-home',
+              label: 'Offer vs. GS, take-home',
               value: formatDollarsChange(takeHomeChange),
               color: takeHomeChange < 0 ? 'danger' : 'success',
             },
@@ -133,6 +136,16 @@ export function PrivateSectorScreen() {
       </ToolHero>
       <JobField label="GS position" slot="federalJob" job={job} />
       <OfferCard offer={offer} comparison={comparison} onChange={changeOffer} />
+      {privateJob.healthPremium > 0 && federal.healthPremium === 0 && (
+        <Notice
+          tone="warning"
+          message="The GS job has no health premium yet, which makes it look better than it is."
+          action={{
+            label: 'Add a federal health plan',
+            onPress: () => navigation.navigate('Deductions', { section: 'insurance' }),
+          }}
+        />
+      )}
       <SectionHeader title="Total compensation a year" />
       <ComparisonTable columns={COLUMNS} rows={rows.total} />
       <Card>
@@ -181,7 +194,7 @@ export function PrivateSectorScreen() {
         items={[
           'The offer starts from your GS salary and health premium, with an example match and days off. Replace them with its terms.',
           `You save ${formatPercent(comparison.savingsRate * 100, 1)} of salary in both jobs, and the 401(k) matches dollar for dollar.`,
-          'Taxes are for a full year in the same places, with the standard deduction.',
+          'Taxes are what you’d owe for a year in the same places, with the standard deduction. Paychecks withhold a little more or less.',
           'GS days off are annual leave and federal holidays. Sick leave, retiree health coverage and job security are not valued.',
         ]}
       />

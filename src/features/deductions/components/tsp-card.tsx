@@ -136,7 +136,7 @@ export function TspCard({ draft }: DraftProps) {
         <Button
           variant="link"
           icon="trending-up"
-          label={`Max out with ${formatDollars(maximumElection.amount)}`}
+          label={`Max out with ${formatDollars(maximumElection.amount)} a paycheck`}
           onPress={() => changeTsp(maximumElection.election)}
           style={styles.link}
         />

@@ -20,6 +20,7 @@ import { LockedTrackers } from '../components/locked-trackers';
 import { NextPaycheckCard } from '../components/next-paycheck-card';
 import { PayPeriodCard } from '../components/pay-period-card';
 import { SetupSuggestions } from '../components/setup-suggestions';
+import { ShiftPayLink } from '../components/shift-pay-link';
 import { StepCard } from '../components/step-card';
 import { StepConfirmation } from '../components/step-confirmation';
 import { TableUpdateNote } from '../components/table-update-note';
@@ -40,6 +41,7 @@ export function HomeScreen() {
     <Screen header={<HomeHeader />} summary={{ label: 'Next paycheck', value: formatMoney(paycheck.net) }}>
       <TableUpdateNote />
       <NextPaycheckCard paycheck={paycheck} />
+      {isPremium && <ShiftPayLink paycheck={paycheck} />}
       <TableFallbackNotice payTable={getPayTable(tables, today)} position={profile.position} />
       <PaycheckNotices
         job={profile}

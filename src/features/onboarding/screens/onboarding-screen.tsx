@@ -45,9 +45,11 @@ function getLiveFigure(tables: Tables, draft: OnboardingDraft, today: CivilDate)
     );
     return { label: 'Take-home each paycheck', value: formatMoney(paycheck.net) };
   }
+  const { annualRate, source } = calculateSalary(getPayTable(tables, today), draft.position);
+  const workplaceText = draft.hasChosenWorkplace ? 'here' : 'in Rest of US';
   return {
-    label: `${formatGradeAndStep(draft.position)} ${draft.hasChosenWorkplace ? 'here' : 'in Rest of US'}`,
-    value: formatDollars(calculateSalary(getPayTable(tables, today), draft.position).annualRate),
+    label: `${formatGradeAndStep(draft.position)} ${workplaceText}${source === 'special_rate' ? ', special rate' : ''}`,
+    value: formatDollars(annualRate),
   };
 }
 

@@ -22,7 +22,8 @@ import {
 } from '@/components/ui';
 import { getNextPayday } from '@/domain/dates/pay-dates';
 import { calculatePaycheckInYear } from '@/domain/paycheck/paycheck-sequence';
-import { applyJob, type Job, type Profile } from '@/domain/profile/profile';
+import { changeDraftJob, resolveProfileDraft } from '@/domain/profile/edit-profile';
+import { isSameGradeAndStep, type Profile } from '@/domain/profile/profile';
 import { playSuccessHaptic } from '@/services/haptics';
 import { useToday } from '@/store/clock';
 import { profileRecord, usePayInputs } from '@/store/profile';
@@ -36,30 +37,23 @@ export function ProfileScreen() {
   const paycheck = useMemo(
     () =>
       calculatePaycheckInYear(
-        { tables, profile: draft, deductions },
+        { tables, profile: resolveProfileDraft(profile, draft), deductions },
         getNextPayday(today, draft.payrollProvider),
       ),
-    [tables, draft, deductions, today],
+    [tables, profile, draft, deductions, today],
   );
 
   const updateDraft = (changes: Partial<Profile>) => setDraft({ ...draft, ...changes });
 
-  /** The step date stays in its field, where the user can see and correct it. */
-  const changeJob = (job: Job) =>
-    setDraft({ ...applyJob(draft, job), lastStepIncreaseDate: draft.lastStepIncreaseDate });
-
   function saveProfile() {
     if (hasErrors) return showToast('Fix the highlighted date first');
-    profileRecord.setValue(draft);
+    profileRecord.setValue(resolveProfileDraft(profile, draft));
     playSuccessHaptic();
     setIsSaved(true);
   }
 
-  const { grade, step } = draft.position;
-  const isStepDateStale =
-    (grade !== profile.position.grade || step !== profile.position.step) &&
-    draft.lastStepIncreaseDate !== undefined &&
-    draft.lastStepIncreaseDate === profile.lastStepIncreaseDate;
+  const needsStepDate =
+    !isSameGradeAndStep(draft.position, profile.position) && draft.lastStepIncreaseDate === undefined;
 
   return (
     <Screen
@@ -75,9 +69,9 @@ export function ProfileScreen() {
       }
     >
       <SectionHeader title="Your position" />
-      <PositionEditor value={draft} onChange={changeJob} />
-      {isStepDateStale && (
-        <Notice tone="warning" message="If this is a promotion or a step increase, update its date below." />
+      <PositionEditor value={draft} onChange={(job) => setDraft(changeDraftJob(profile, draft, job))} />
+      {needsStepDate && (
+        <Notice message="Add the date of this promotion or step increase below, so that your paycheck changes at the right time." />
       )}
       <PayrollProviderField
         value={draft.payrollProvider}

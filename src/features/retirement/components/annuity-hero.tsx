@@ -20,7 +20,7 @@ export function AnnuityHero({ outlook, annuity }: { outlook: RetirementOutlook; 
     <ToolHero
       caption={caption}
       answer={selected.monthlyAmount}
-      note={`a month before tax, from ${formatMonthYear(selected.startDate)}`}
+      note={`a month before tax, from ${formatMonthYear(selected.startDate)}${selected.survivorReduction > 0 ? ', after the cost of a survivor annuity' : ''}`}
     >
       {annuities.length > 1 && (
         <ColumnChart

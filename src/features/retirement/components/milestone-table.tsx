@@ -14,6 +14,11 @@ function describeAnnuityType({ annuity }: RetirementMilestone): string {
   return annuity.ageReduction > 0 ? 'Reduced' : 'Full';
 }
 
+function getColumnTitle({ age }: RetirementMilestone): string {
+  if (age === 'now') return 'Now';
+  return age === 'mra' ? 'Minimum age' : `Age ${age}`;
+}
+
 export function MilestoneTable({ outlook }: { outlook: RetirementOutlook }) {
   const milestones = useMemo(() => listRetirementMilestones(outlook), [outlook]);
   if (milestones.length === 0) return null;
@@ -24,9 +29,9 @@ export function MilestoneTable({ outlook }: { outlook: RetirementOutlook }) {
   });
   return (
     <>
-      <SectionHeader title="If you retire at" />
+      <SectionHeader title="If you retire" />
       <ComparisonTable
-        columns={milestones.map(({ age }) => (age === 'mra' ? 'Minimum age' : `Age ${age}`))}
+        columns={milestones.map(getColumnTitle)}
         rows={[
           createRow('Last day', ({ date }) => formatDate(date)),
           createRow('Type of annuity', describeAnnuityType),

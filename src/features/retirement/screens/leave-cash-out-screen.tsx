@@ -16,7 +16,7 @@ import { describeCareerPath, LUMP_SUM_TAX_ASSUMPTION } from '../retirement-texts
 export function LeaveCashOutScreen() {
   const career = useCareer();
   const { birthDate, serviceComputationDate, position } = useProfile();
-  const typedHours = retirementRecord.useSelector((settings) => settings.cashOutHours);
+  const { cashOutHours: typedHours, retirementDate } = retirementRecord.useValue();
   const {
     separationDate,
     annualLeaveHours,
@@ -69,7 +69,8 @@ export function LeaveCashOutScreen() {
           onChange={(cashOutDate) => updateRetirementSettings({ cashOutDate })}
           facts={{ birthDate, serviceDate: serviceComputationDate }}
           shortcuts={[
-            { label: 'Today', date: career.today, isDefault: true },
+            ...(retirementDate ? [{ label: 'Retirement', date: retirementDate, isDefault: true }] : []),
+            { label: 'Today', date: career.today, isDefault: !retirementDate },
             {
               label: 'End of the leave year',
               date: getLeaveYear(getPayPeriod(career.today).leaveYear).endDate,

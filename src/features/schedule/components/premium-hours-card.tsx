@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { PeriodSwitcher } from '@/components/calendar/period-switcher';
-import { formatDateRange, formatShortHours } from '@/components/calendar/schedule-text';
+import { formatDateRange, formatHours, formatShortHours } from '@/components/calendar/schedule-text';
 import { Button, Card, Footnote, SectionHeader, StatRow } from '@/components/ui';
 import { addDays } from '@/domain/dates/civil-date';
 import { DAYS_PER_PAY_PERIOD, getPayPeriod } from '@/domain/dates/pay-periods';
 import {
+  getExcessHours,
   getPremiumHours,
   hasFirefighterTours,
   MAX_PREMIUM_SHIFT_HOURS,
@@ -22,6 +23,8 @@ export function PremiumHoursCard({ calendar }: { calendar: WorkCalendar }) {
   const period = getPayPeriod(addDays(useToday(), periodOffset * DAYS_PER_PAY_PERIOD));
   const rules = getFederalRules(useTables(), period.leaveYear).pay;
   const hours = getPremiumHours(calendar, rules, period.startDate);
+  const excessHours = getExcessHours(calendar, rules, period.startDate);
+  const isFirefighterPattern = hasFirefighterTours(calendar.pattern);
 
   return (
     <>
@@ -52,7 +55,12 @@ export function PremiumHoursCard({ calendar }: { calendar: WorkCalendar }) {
           }
         />
       </Card>
-      {hasFirefighterTours(calendar.pattern) && (
+      {excessHours > 0 && !isFirefighterPattern && (
+        <Footnote>
+          {`This period has ${formatHours(excessHours)} over ${rules.biweeklyHours}. If that’s paid as overtime, add it in the Calculator.`}
+        </Footnote>
+      )}
+      {isFirefighterPattern && (
         <Footnote>
           {`Shifts over ${MAX_PREMIUM_SHIFT_HOURS} hours are left out: firefighters on 24-hour tours have their own pay rules.`}
         </Footnote>

@@ -54,6 +54,12 @@ const GAPS: readonly Fact[] = [
     text: 'Only nationwide plans are listed. Type the premium of any other.',
   },
   {
+    name: 'earth-outline',
+    tone: 'violet',
+    title: 'Cost-of-living allowances',
+    text: 'Alaska, Hawaii and the territories may pay an allowance (COLA) on top of locality pay. It isn’t included.',
+  },
+  {
     name: 'people-outline',
     tone: 'violet',
     title: 'Other pay systems',
