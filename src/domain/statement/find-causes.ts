@@ -7,6 +7,7 @@ import { deductionsSchema } from '../profile/deductions';
 import { listCandidateChanges, type CauseContext } from './candidate-changes';
 import { compareWithPaycheck, type ComparisonRow, type RowCode } from './compare-statement';
 import { applySettingChange, type SettingChange } from './setting-change';
+import { calculateImbalance } from './statement';
 
 /** Tighter than the comparison's $1.00, within which some allowance count would fit almost any amount. */
 const FIT_TOLERANCE_CENTS = 5;
@@ -79,18 +80,22 @@ function findCause(context: CauseContext, row: ComparisonRow, earlierTotals?: Ye
   return undefined;
 }
 
-/** Sorts the differing lines into those that one setting explains and the rest. */
+/**
+ * Sorts the differing lines into those that one setting explains and the rest. Empty for a statement whose lines do
+ * not sum to net pay, because an omitted line would look like a cancelled deduction.
+ */
 export function findCauses(context: CauseContext): Diagnosis {
   const { differingRows } = context.comparison;
   const diagnosis: Diagnosis = { causes: [], dependentRows: [], unexplainedRows: [] };
-  if (differingRows.length === 0) return diagnosis;
+  if (differingRows.length === 0 || calculateImbalance(context.statement) !== 0) return diagnosis;
 
   const earlierTotals = calculateEarlierTotals(context);
   const doWagesDiffer = differingRows.some(({ code }) => WAGE_CODES.includes(code));
   const isTax = ({ code }: ComparisonRow) => TAX_CODES.includes(code);
   for (const row of [...differingRows.filter((row) => !isTax(row)), ...differingRows.filter(isTax)]) {
     if (diagnosis.causes.some((cause) => cause.otherResolvedCodes.includes(row.code))) continue;
-    if (isTax(row) && doWagesDiffer) {
+    const isOnBothSides = row.statementAmount !== undefined && row.estimateAmount !== undefined;
+    if (isTax(row) && isOnBothSides && doWagesDiffer) {
       diagnosis.dependentRows.push(row);
       continue;
     }

@@ -45,7 +45,7 @@ function describeTsp(traditionalText: string | false, rothText: string | false):
   const parts = [traditionalText && `${traditionalText} traditional`, rothText && `${rothText} Roth`];
   const election = joinWithAnd(parts.filter((part) => part !== false));
   return election === ''
-    ? { explanation: 'That fits no TSP contributions.', actionLabel: 'Turn off my TSP' }
+    ? { explanation: 'It looks like you aren’t contributing to TSP.', actionLabel: 'Turn off my TSP' }
     : { explanation: `That fits a TSP election of ${election}.`, actionLabel: `Use ${election}` };
 }
 
@@ -55,7 +55,8 @@ function describeFegli({
   optionBMultiple,
   optionCMultiple,
 }: FegliElection): ChangeTexts {
-  if (!hasBasic) return { explanation: 'That fits waived life insurance.', actionLabel: 'Turn off FEGLI' };
+  if (!hasBasic)
+    return { explanation: 'It looks like you waived life insurance.', actionLabel: 'Turn off FEGLI' };
   const options = [
     hasOptionA && 'Option A',
     optionBMultiple > 0 && `Option B × ${optionBMultiple}`,
@@ -102,10 +103,10 @@ export function describeChange(change: SettingChange): ChangeTexts {
             explanation: 'Your FEHB premium differs from the one saved here.',
             actionLabel: `Use ${formatMoney(change.premium)} as my premium`,
           }
-        : { explanation: 'That fits no FEHB enrollment.', actionLabel: 'Remove my health plan' };
+        : { explanation: 'It looks like you aren’t enrolled in FEHB.', actionLabel: 'Remove my health plan' };
     case 'amount':
       return {
-        explanation: 'This amount comes from your deductions here.',
+        explanation: 'The estimate uses the amount that you saved under Deductions.',
         actionLabel:
           change.amount > 0 ? `Use ${formatMoney(change.amount)} a paycheck` : 'Remove this deduction',
       };
@@ -126,7 +127,7 @@ export function describeChange(change: SettingChange): ChangeTexts {
             actionLabel: `Use ${amount} extra on my ${form}`,
           }
         : {
-            explanation: `That fits no extra withholding on your ${form}.`,
+            explanation: `It looks like your ${form} has no extra withholding.`,
             actionLabel: 'Remove the extra withholding',
           };
     }

@@ -171,6 +171,13 @@ describe('the result', () => {
   });
 });
 
+test('the Tools tile counts the differing lines of the latest statement', async () => {
+  await openStatements(createSampleHistory(2));
+  await press('Back');
+
+  expect(await screen.findByText('1 line differs')).toBeOnTheScreen();
+});
+
 test('a list of 260 statements renders only the rows near the viewport', async () => {
   await openStatements(createSampleHistory(260));
 

@@ -20,6 +20,7 @@ import { MINUTES_PER_HOUR } from '@/domain/schedule/wheel';
 import { useToday } from '@/store/clock';
 import { useComparedJob, usePrivateSectorComparison, useRaise } from '@/store/planning/comparisons';
 import { useLeaveCashOut, useRetirementOutlook } from '@/store/planning/retirement';
+import { useLatestDifferingLineCount } from '@/store/statements/comparison';
 import { useFitnessWeek } from '@/store/trackers/fitness';
 import { useLeaveBalances, useUseOrLose } from '@/store/trackers/leave';
 
@@ -45,6 +46,12 @@ export function usePayCaptions() {
     positions: `${useNetChangeText(firstJob.inputs, secondJob.inputs)} as a GS-${secondJob.inputs.profile.position.grade}`,
     privateSector: `${formatCompactDollars(usePrivateSectorComparison().comparison.breakEven.total)} to match`,
   };
+}
+
+export function useStatementCaption(): string {
+  const lineCount = useLatestDifferingLineCount();
+  if (lineCount === null) return 'Typed or from a PDF';
+  return lineCount === 0 ? 'All lines match' : formatCount(lineCount, 'line differs', 'lines differ');
 }
 
 function getRetirementCaptions(outlook: RetirementOutlook): typeof SETUP_CAPTIONS {

@@ -21,7 +21,7 @@ function TableRow({
 }: TableRowProps) {
   const styles = useStyles();
   const isStacked = useIsLargeText();
-  const cellStyle = isStacked ? styles.stackedCell : styles.cell;
+  const cellStyle = isStacked ? styles.flexibleCell : styles.cell;
   const weight = isTotal || isDifferent ? 'semibold' : 'regular';
   const formatCell = (amount: Cents | undefined) => (amount === undefined ? '—' : formatAmount(amount));
   const formatSpoken = (amount: Cents | undefined) => (amount === undefined ? 'none' : formatMoney(amount));
@@ -61,14 +61,19 @@ export function DifferenceTable({ comparison, net }: { comparison: StatementComp
   const { rows, paycheck, netDifference, isNetDifferent } = comparison;
   return (
     <Card style={styles.table}>
-      <Row aria-hidden gap={spacing.xs} justify="flex-end" style={styles.row}>
+      <Row aria-hidden gap={spacing.xs} style={styles.row}>
+        {!isStacked && (
+          <Text variant="label" color="textMuted" style={styles.flexibleCell}>
+            Line
+          </Text>
+        )}
         {['Statement', 'Estimate'].map((title) => (
           <Text
             key={title}
             variant="label"
             color="textMuted"
             align="right"
-            style={isStacked ? styles.stackedCell : styles.cell}
+            style={isStacked ? styles.flexibleCell : styles.cell}
           >
             {title}
           </Text>
@@ -108,5 +113,5 @@ const useStyles = createStyles((colors) => ({
   },
   cell: { width: '25%', minWidth: 70 },
   stackedLabel: { width: '100%' },
-  stackedCell: { flex: 1 },
+  flexibleCell: { flex: 1 },
 }));

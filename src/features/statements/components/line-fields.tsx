@@ -90,7 +90,7 @@ export function LineFields({ form: { control, draft, changeField, trackField } }
             {field.code === 'unclassified' && (
               <Notice
                 tone="warning"
-                message="This line wasn’t recognized. It counts as an other deduction until you choose."
+                message="This line wasn’t recognized. It counts under Other deductions until you choose."
                 action={{ label: 'Choose what it is', onPress: () => setSheetTarget(index) }}
               />
             )}

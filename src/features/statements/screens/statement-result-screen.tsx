@@ -73,7 +73,7 @@ export function StatementResultScreen() {
         <Notice
           tone="warning"
           title="The lines don’t add up to net pay"
-          message={describeImbalance(imbalance)}
+          message={`${describeImbalance(imbalance)} Likely causes appear once the lines add up.`}
           action={{ label: 'Fix the lines', onPress: openEditor }}
         />
       )}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatDate, formatMoney } from '@/components/format';
-import { Card, Column, ListRow, Screen, SectionHeader } from '@/components/ui';
+import { Card, Column, Icon, ListRow, Row, Screen, SectionHeader, Text } from '@/components/ui';
 import { getPayPeriod } from '@/domain/dates/pay-periods';
 import type { Statement } from '@/domain/statement/statement';
 import { useStatementComparison } from '@/store/statements/comparison';
@@ -14,6 +14,7 @@ import { spacing } from '@/theme';
 import { ComparisonSummary, describeOutcome } from '../components/comparison-summary';
 import { ImportCard } from '../components/import-card';
 import { IntroductionCard, IntroductionSteps } from '../components/introduction';
+import { describeMatchCount } from '../line-texts';
 
 function LatestComparisonCard({ statement }: { statement: Statement }) {
   const navigation = useNavigation();
@@ -23,10 +24,16 @@ function LatestComparisonCard({ statement }: { statement: Statement }) {
   return (
     <Card
       variant="hero"
-      accessibilityLabel={`Latest statement. ${headline} ${detail}`}
+      accessibilityLabel={`Latest statement, period ending ${formatDate(statement.periodEnd)}. ${describeMatchCount(comparison)}. ${headline} ${detail} See each line`}
       onPress={() => navigation.navigate('StatementResult', { statementId: statement.id })}
     >
       <ComparisonSummary comparison={comparison} />
+      <Row gap={spacing.xs}>
+        <Text variant="strong" color="accent">
+          See each line
+        </Text>
+        <Icon name="chevron-forward" size={16} />
+      </Row>
     </Card>
   );
 }

@@ -15,7 +15,12 @@ import {
 import { spacing, type Tone } from '@/theme';
 
 import { ToolTile } from '../components/tool-tile';
-import { usePayCaptions, useRetirementCaptions, useTrackerCaptions } from '../use-tool-captions';
+import {
+  usePayCaptions,
+  useRetirementCaptions,
+  useStatementCaption,
+  useTrackerCaptions,
+} from '../use-tool-captions';
 
 interface Tool {
   route:
@@ -61,6 +66,7 @@ function ToolSection({
 export function ToolsScreen() {
   const navigation = useNavigation();
   const captions = { ...usePayCaptions(), ...useRetirementCaptions(), ...useTrackerCaptions() };
+  const statementCaption = useStatementCaption();
   return (
     <Screen title="Tools">
       <Card
@@ -103,7 +109,7 @@ export function ToolsScreen() {
               route: 'Statements',
               title: 'Check a statement',
               icon: 'receipt-outline',
-              caption: 'Typed or from a PDF',
+              caption: statementCaption,
             },
           ],
         ]}
