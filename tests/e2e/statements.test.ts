@@ -1,7 +1,10 @@
 import { readStatementPdf } from '@/services/pdf/read-statement-pdf';
+import { statementsRecord } from '@/store/statements/statements';
 
+import { createEntry } from '../../dev/samples/seed';
 import { CELL_PADDING, FONT_SIZE, type Page, type Table } from '../../dev/samples/statements/layout';
 import { NFC_PAGES } from '../../dev/samples/statements/providers';
+import { createSampleHistory } from '../../dev/samples/statements/saved-statements';
 import { chooseFile, press, waitForText } from '../../scripts/preview/actions';
 import { launchChromium } from '../../scripts/preview/chromium';
 import { setUpBrowser } from '../support/browser';
@@ -69,4 +72,12 @@ test('the dev menu makes the sample statement importable', async () => {
   await press(page, 'Import PDF');
 
   await waitForText(page, 'Read 8 deductions from your DFAS statement');
+});
+
+test('a list of 260 statements renders only the rows near the viewport', async () => {
+  const entries = [createEntry(statementsRecord, createSampleHistory(260))];
+  const page = await openApp({ premium: 'active', path: 'statements', entries });
+  await waitForText(page, 'Period 13');
+
+  expect(await page.getByText('net pay').count()).toBeLessThan(40);
 });
