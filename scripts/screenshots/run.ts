@@ -2,9 +2,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import axe from 'axe-core';
-import type { Page } from 'playwright-core';
-
+import { listSeriousViolations } from '../preview/accessibility';
 import { PHONE_VIEWPORT, startPreview, type Preview } from '../preview/preview';
 import { loadScenes, type Scene } from './scene';
 
@@ -16,17 +14,6 @@ const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: { width: { type: 'string' }, axe: { type: 'boolean' } },
 });
-
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
-  const results = await page.evaluate<axe.AxeResults>('axe.run({ resultTypes: ["violations"] })');
-  return results.violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({ id, nodes }) =>
-        `axe ${id} (${nodes.length}): ${nodes[0]?.html.replace(/ (class|style)=".*?"/g, '')}`,
-    );
-}
 
 /** Writes the scene in both colour schemes and returns its errors. */
 async function captureScene(preview: Preview, scene: Scene): Promise<string[]> {

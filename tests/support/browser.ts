@@ -18,8 +18,8 @@ export function setUpBrowser() {
 
   afterAll(() => preview.stop());
 
-  return async function openApp(pageOptions = {}) {
-    const openedPage = await preview.openPage(pageOptions);
+  return async function openApp(pageOptions = {}, contextOptions = {}) {
+    const openedPage = await preview.openPage(pageOptions, contextOptions);
     openedPages.push(openedPage);
     return openedPage.page;
   };

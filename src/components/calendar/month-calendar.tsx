@@ -1,5 +1,5 @@
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatMonthYear } from '@/components/format';
 import { Card, Sheet } from '@/components/ui';
@@ -14,6 +14,9 @@ import { MonthGrid, WeekdayHeader } from './month-grid';
 import { MonthPicker } from './month-picker';
 import { PeriodSwitcher } from './period-switcher';
 import { SwipePager } from './swipe-pager';
+
+/** In a narrower window the card spans the screen, which keeps its seven cells 44 points wide. */
+const MINIMUM_WIDTH_WITH_MARGINS = 360;
 
 interface MonthCalendarProps {
   calendar: WorkCalendar;
@@ -33,6 +36,7 @@ export const MonthCalendar = memo(function MonthCalendar({
   onSelectDay,
 }: MonthCalendarProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isFullWidth = useWindowDimensions().width < MINIMUM_WIDTH_WITH_MARGINS;
   const weeks = useMemo(
     () => listMonthWeeks(calendar, provider, monthStart),
     [calendar, provider, monthStart],
@@ -43,7 +47,7 @@ export const MonthCalendar = memo(function MonthCalendar({
   const stepMonth = (direction: number) => onChangeMonth(getMonthStart(monthStart, direction));
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <PeriodSwitcher
         title={formatMonthYear(monthStart)}
         subtitle={`Pay periods ${weeks[0]?.payPeriodNumber} to ${weeks.at(-1)?.payPeriodNumber}`}
@@ -77,4 +81,5 @@ export const MonthCalendar = memo(function MonthCalendar({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm, gap: spacing.xs },
+  fullWidthCard: { marginHorizontal: -spacing.lg, paddingHorizontal: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { formatDollars } from '@/components/format';
-import { Row, SelectButton, Sheet, Text, Touchable } from '@/components/ui';
+import { Row, SelectButton, Sheet, Text, Touchable, useIsLargeText } from '@/components/ui';
 import type { Cents } from '@/domain/money/cents';
 import { playSelectionHaptic } from '@/services/haptics';
 import { createStyles, radii, spacing } from '@/theme';
@@ -22,6 +22,7 @@ interface RateTileFieldProps {
 
 function RateTiles({ value, count, onChange, getTileLabel, getAnnualRate }: RateTileFieldProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Row wrap gap={spacing.sm} role="radiogroup">
       {Array.from({ length: count }, (_, index) => index + 1).map((tileValue) => {
@@ -34,7 +35,7 @@ function RateTiles({ value, count, onChange, getTileLabel, getAnnualRate }: Rate
             aria-checked={isSelected}
             accessibilityLabel={`${getTileLabel(tileValue)}, ${rateText}`}
             onPress={() => onChange(tileValue)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[styles.tile, isLargeText && styles.wideTile, isSelected && styles.selectedTile]}
           >
             <Text variant="strong" align="center" color={isSelected ? 'onPrimary' : 'text'}>
               {getTileLabel(tileValue)}
@@ -83,5 +84,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },
+  wideTile: { flexBasis: '45%' },
   selectedTile: { backgroundColor: colors.primary },
 }));

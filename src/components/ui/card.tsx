@@ -4,7 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { Icon, type IconName } from './icon';
-import { Row } from './layout';
+import { Row, useIsLargeText } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -69,8 +69,9 @@ export function CardHeader({ title, icon, trailing }: CardHeaderProps) {
 /** The muted title above a card. */
 export function SectionHeader({ title, trailing }: { title: string; trailing?: ReactNode }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Row justify="space-between" style={styles.sectionHeader}>
+    <Row justify="space-between" wrap={isLargeText} style={styles.sectionHeader}>
       <Text variant="caption" weight="semibold" color="textMuted" role="heading" style={styles.shrink}>
         {title}
       </Text>

@@ -40,6 +40,6 @@ export function Disclosure({ title, icon = 'help-circle-outline', children }: Di
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, gap: 0 },
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { paddingBottom: spacing.lg },
 });

@@ -1,6 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactNode } from 'react';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +20,8 @@ import { Text } from './text';
 
 /** The scroll offset at which a hero card's figure has left the screen. */
 const HERO_SCROLL_OFFSET = 110;
+/** At large text sizes a taller footer scrolls, so that it cannot cover the content. */
+const MAXIMUM_FOOTER_SHARE = 0.45;
 
 interface ScreenProps {
   /** A large title in a tab; Back and a centred title on a pushed screen. */
@@ -49,6 +57,7 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const isInTab = tabBarHeight !== undefined;
   const bottomInset = isInTab ? 0 : insets.bottom;
@@ -108,12 +117,16 @@ export function Screen({
       </View>
       {footer && (
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-          <View
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}
+            style={[styles.footer, { maxHeight: windowHeight * MAXIMUM_FOOTER_SHARE }]}
           >
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
-          </View>
+            <View style={[styles.column, styles.footerContent, { paddingBottom: spacing.md + bottomInset }]}>
+              {footer}
+            </View>
+          </ScrollView>
         </KeyboardStickyView>
       )}
     </View>
@@ -139,10 +152,10 @@ const useStyles = createStyles((colors) => ({
   },
   summaryLabel: { flexShrink: 1 },
   footer: {
-    paddingTop: spacing.md,
+    flexGrow: 0,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  footerContent: { gap: spacing.sm },
+  footerContent: { gap: spacing.sm, paddingTop: spacing.md },
 }));

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { Icon } from './icon';
-import { Column } from './layout';
+import { Column, useIsLargeText } from './layout';
 import { ListGroup, RadioRow } from './list';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -22,6 +22,7 @@ interface SelectButtonProps {
 /** A compact labelled value that opens a sheet. Its accessibility label is "<label>, <valueText>". */
 export function SelectButton({ label, valueText, onPress, variant = 'inset', style }: SelectButtonProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       accessibilityLabel={`${label}, ${valueText}`}
@@ -32,7 +33,7 @@ export function SelectButton({ label, valueText, onPress, variant = 'inset', sty
         <Text variant="label" weight="regular" color="textMuted">
           {label}
         </Text>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={isLargeText ? undefined : 2}>
           {valueText}
         </Text>
       </Column>

@@ -4,7 +4,7 @@ import { playSelectionHaptic } from '@/services/haptics';
 import { createStyles, radii } from '@/theme';
 
 import { IconButton } from './button';
-import { Column, Row } from './layout';
+import { Column, Row, useIsLargeText } from './layout';
 import { Text } from './text';
 
 interface StepperRowProps {
@@ -30,6 +30,8 @@ export function StepperRow({
   formatValue = String,
 }: StepperRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const Stack = isLargeText ? Column : Row;
 
   function changeBy(difference: number) {
     playSelectionHaptic();
@@ -39,8 +41,8 @@ export function StepperRow({
   }
 
   return (
-    <Row>
-      <Column gap={0} fill>
+    <Stack align={isLargeText ? 'flex-start' : 'center'}>
+      <Column gap={0} fill={!isLargeText}>
         <Text>{label}</Text>
         {subtitle ? (
           <Text variant="caption" color="textMuted">
@@ -67,7 +69,7 @@ export function StepperRow({
           onPress={() => changeBy(increment)}
         />
       </Row>
-    </Row>
+    </Stack>
   );
 }
 

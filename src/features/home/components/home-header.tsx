@@ -16,7 +16,7 @@ export function HomeHeader() {
   return (
     <Row style={styles.header}>
       <Touchable
-        accessibilityLabel={`Edit profile, ${positionText}`}
+        accessibilityLabel={`Edit profile, ${formatLongDate(today)}, ${positionText}`}
         onPress={() => navigation.navigate('Profile')}
         style={styles.profileButton}
       >

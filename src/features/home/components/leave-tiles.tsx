@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { formatNumber } from '@/components/format';
-import { Card, Column, IconTile, Row, Text, type IconName } from '@/components/ui';
+import { Card, Column, IconTile, Row, Text, useIsLargeText, type IconName } from '@/components/ui';
 import { useLeaveBalances } from '@/store/trackers/leave';
 import { spacing, type Tone } from '@/theme';
 
@@ -14,11 +14,12 @@ interface LeaveTileProps {
 
 function LeaveTile({ label, hours, icon, tone }: LeaveTileProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <Card
       accessibilityLabel={`${label}, ${hours === null ? 'set up' : `${formatNumber(hours)} hours`}`}
       onPress={() => navigation.navigate('LeaveTracker')}
-      style={{ flexGrow: 1, flexBasis: 150, padding: spacing.md }}
+      style={{ flexGrow: 1, flexBasis: isLargeText ? '100%' : 150, padding: spacing.md }}
     >
       <Row gap={10}>
         <IconTile name={icon} tone={tone} />

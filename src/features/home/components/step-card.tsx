@@ -14,10 +14,22 @@ function StepCountdown({ step, onPress }: { step: ScheduledStep; onPress: () => 
   const remainingDays = Math.max(0, countDaysBetween(today, eligibleDate));
   const title = `Step ${nextStep} on ${formatDate(eligibleDate)}`;
   const raiseText = formatDollarsChange(annualRaise);
+  const raiseNote = annualRaise > 0 ? ' a year before tax' : ' because your salary is at the pay cap';
+  const effectiveText =
+    effectiveDate === eligibleDate
+      ? undefined
+      : `Paid from the period starting ${formatMonthDay(effectiveDate)}`;
   return (
     <Card
       onPress={onPress}
-      accessibilityLabel={`${title}, in ${formatCount(remainingDays, 'day')}, ${raiseText} a year before tax`}
+      accessibilityLabel={[
+        title,
+        `in ${formatCount(remainingDays, 'day')}`,
+        raiseText + raiseNote,
+        effectiveText,
+      ]
+        .filter(Boolean)
+        .join(', ')}
     >
       <Row>
         <CountdownRing
@@ -30,11 +42,11 @@ function StepCountdown({ step, onPress }: { step: ScheduledStep; onPress: () => 
             <Text variant="caption" weight="semibold" color="success">
               {raiseText}
             </Text>
-            {annualRaise > 0 ? ' a year before tax' : ' because your salary is at the pay cap'}
+            {raiseNote}
           </Text>
-          {effectiveDate !== eligibleDate && (
+          {effectiveText && (
             <Text variant="caption" color="textMuted">
-              Paid from the period starting {formatMonthDay(effectiveDate)}
+              {effectiveText}
             </Text>
           )}
         </Column>

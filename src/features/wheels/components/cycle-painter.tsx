@@ -55,7 +55,7 @@ export function CyclePainter({ wheel, onChange }: CyclePainterProps) {
           onPress={() => setSelectedCode(OFF_CODE)}
         />
       </ChipGroup>
-      <Column gap={spacing.xs} style={{ marginTop: spacing.sm, marginHorizontal: -spacing.xs }}>
+      <Column gap={spacing.xs} style={{ marginTop: spacing.sm, marginHorizontal: -spacing.sm }}>
         <WeekdayHeader firstWeekday={getWeekday(wheel.startDate)} />
         <TileGrid tiles={tiles} onPress={toggleDay} />
       </Column>
