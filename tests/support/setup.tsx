@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -7,7 +7,7 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
 // The library's own cleanup first yields to the event loop, where the app's timers would fire outside act().
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 // A cold first render transforms every module that it evaluates.
 configure({ asyncUtilTimeout: 20_000 });
