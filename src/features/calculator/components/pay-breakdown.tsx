@@ -16,10 +16,10 @@ import { explainNetPay, explainYearlyGross } from '../explain-totals';
 import type { Calculation } from '../hooks/use-calculation';
 import { getPeriodSplit, PERIOD_TEXTS, scaleYearlyAmount, type Period } from '../period';
 
-const ADJUSTMENT_TEXTS: Record<SalaryAdjustment['kind'], { title: string; subtitle: string }> = {
-  special_rate: { title: 'Special rate', subtitle: 'What it pays above the locality rate' },
-  pay_cap: { title: 'Federal pay cap', subtitle: 'No GS salary can be higher' },
-  override: { title: 'Your SF-50', subtitle: 'Its difference from the table' },
+const ADJUSTMENT_TEXTS: Record<SalaryAdjustment['kind'], { title: string; titleNote?: string }> = {
+  special_rate: { title: 'Special rate', titleNote: 'above locality' },
+  pay_cap: { title: 'Federal pay cap' },
+  override: { title: 'Your SF-50', titleNote: 'against the table' },
 };
 
 interface PayBreakdownProps {

@@ -29,7 +29,7 @@ export function ShiftPayLink({ paycheck }: { paycheck: Paycheck }) {
         icon="moon-outline"
         tone="violet"
         title="With shift pay"
-        subtitle="Night, Sunday and holiday hours on your wheel"
+        subtitle="From your wheel"
         value={formatMoney(net)}
         valueColor="success"
         onPress={() =>

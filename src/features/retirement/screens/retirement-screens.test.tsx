@@ -48,7 +48,7 @@ describe('TSP projector', () => {
     await openTool('TSP projector', { sample: 'shiftWorker' });
     await enterText('Birth date', '3/14/2020');
     await press('Show my estimate');
-    expect(screen.getByText('Enter Oct 7, 2012 or earlier.')).toBeVisible();
+    expect(screen.getByText('That would make you younger than 14. Check the year.')).toBeVisible();
   });
 });
 
