@@ -119,6 +119,7 @@ export function Screen({
         <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
           <ScrollView
             bounces={false}
+            scrollsToTop={false}
             keyboardShouldPersistTaps="handled"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { maxHeight: windowHeight * MAXIMUM_FOOTER_SHARE }]}

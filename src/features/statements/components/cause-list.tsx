@@ -44,11 +44,13 @@ function DifferenceCard({ label, row, explanation, action }: DifferenceCardProps
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      <Row gap={spacing.sm}>
-        <Icon name="alert-circle" color="warning" />
-        <Text variant="strong" role="heading" style={styles.title}>
-          {label}
-        </Text>
+      <Row gap={spacing.sm} justify="space-between" wrap>
+        <Row gap={spacing.sm} style={styles.title}>
+          <Icon name="alert-circle" color="warning" />
+          <Text variant="strong" role="heading" style={styles.title}>
+            {label}
+          </Text>
+        </Row>
         <Text variant="strong" color="warning">
           {formatMoneyChange(row.difference)}
         </Text>
@@ -134,6 +136,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.warningTint,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
   action: { alignSelf: 'flex-start', marginVertical: -10 },
 }));

@@ -1,5 +1,5 @@
 import { formatCount, formatDate, formatMoney } from '@/components/format';
-import { Badge, Column, Row, Text } from '@/components/ui';
+import { Badge, Column, Row, Text, useChangeAnnouncement } from '@/components/ui';
 import type { Cents } from '@/domain/money/cents';
 import type { StatementComparison } from '@/domain/statement/compare-statement';
 import { spacing } from '@/theme';
@@ -31,6 +31,7 @@ export function describeOutcome({
 /** The content of the hero card. */
 export function ComparisonSummary({ comparison }: { comparison: StatementComparison }) {
   const { headline, detail } = describeOutcome(comparison);
+  useChangeAnnouncement(headline);
   const areMostLinesMatching = comparison.differingRows.length * 2 < comparison.rows.length;
   return (
     <Column gap={spacing.xs}>
@@ -40,7 +41,7 @@ export function ComparisonSummary({ comparison }: { comparison: StatementCompari
         </Text>
         <Badge label={describeMatchCount(comparison)} tone={areMostLinesMatching ? 'success' : 'warning'} />
       </Row>
-      <Text variant="figure" role="heading" aria-live="polite">
+      <Text variant="figure" role="heading">
         {headline}
       </Text>
       <Text variant="caption" color="textMuted">

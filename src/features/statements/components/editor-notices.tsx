@@ -61,7 +61,13 @@ export function SumCheck({ amounts }: { amounts: StatementAmounts }) {
   return (
     <Row gap={spacing.sm}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="caption" weight="medium" color={color} aria-live="polite" style={{ flex: 1 }}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={color}
+        accessibilityLiveRegion="polite"
+        style={{ flex: 1 }}
+      >
         {text}
       </Text>
     </Row>

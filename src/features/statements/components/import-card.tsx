@@ -1,6 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AdaptiveRow, Button, Card, Column, IconTile, Notice, ProgressBar, Row, Text } from '@/components/ui';
+import {
+  AdaptiveRow,
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Notice,
+  ProgressBar,
+  Row,
+  Text,
+  useChangeAnnouncement,
+} from '@/components/ui';
 import { MAXIMUM_PDF_PAGE_COUNT, type PdfProgress } from '@/services/pdf/read-pdf-text';
 import { MAXIMUM_PDF_MEGABYTES } from '@/services/pdf/read-statement-pdf';
 import { spacing } from '@/theme';
@@ -43,14 +54,13 @@ function ImportProgress({ progress, onCancel }: { progress: PdfProgress | undefi
   const statusText = progress
     ? `Reading page ${progress.pageNumber} of ${progress.pageCount}`
     : 'Opening your PDF';
+  useChangeAnnouncement(statusText);
   return (
     <Card>
       <Row>
         <IconTile name="document-text-outline" />
         <Column gap={0} fill>
-          <Text variant="strong" aria-live="polite">
-            {statusText}
-          </Text>
+          <Text variant="strong">{statusText}</Text>
           <Text variant="caption" color="textMuted">
             It stays on this phone.
           </Text>
