@@ -7,19 +7,9 @@ import { findAgency, findSeries } from '@/domain/tables/selectors';
 import type { Tables } from '@/domain/tables/tables-schema';
 import { useTables } from '@/store/tables/active-tables';
 
-const NO_CODE = '';
+import { getSeriesSearch } from './search-series';
 
-/** Most employees first. A code also matches without its leading zeros and after "GS-". */
-const getSeriesSearch = memoizeByIdentity((tables: Tables) => {
-  const options = [...tables.series]
-    .sort((left, right) => right.employeeCount - left.employeeCount)
-    .map(({ code, title, groupTitle }) => ({
-      value: code,
-      label: `${code} ${title}`,
-      description: groupTitle,
-    }));
-  return createTextSearch(options, ({ value, label }) => `${label} ${Number(value)} gs`);
-});
+const NO_CODE = '';
 
 /** "Environmental Protection Agency" gives "EPA", and "Department of Defense" gives "DD DOD". */
 function getAcronyms(name: string): string {

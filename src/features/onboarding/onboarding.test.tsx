@@ -71,3 +71,12 @@ test('progress survives a restart', async () => {
   await relaunch();
   expect(screen.getByLabelText('Home town, Dayton, OH')).toBeOnTheScreen();
 });
+
+test('the live salary says when it is a special rate', async () => {
+  await renderApp({ sample: null });
+  await pickNumber('Grade', 9);
+  await press(/^Series/);
+  await enterText('Code or title', 'IT specialist');
+  await press(/^2210/);
+  expect(screen.getByText('GS-9 step 1 in Rest of US, special rate')).toBeOnTheScreen();
+});

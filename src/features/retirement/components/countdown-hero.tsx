@@ -34,7 +34,7 @@ export function CountdownHero({
     <ToolHero
       caption={isEligible ? 'Full retirement' : 'Until you can retire in full'}
       answer={isEligible ? 'You’re eligible now' : formatTimeUntil(career.today, date)}
-      note={`${isEligible ? 'Since' : 'On'} ${formatDate(date)}, by the rule of ${describeRequirement(fullEligibility)}`}
+      note={`${isEligible ? 'Since' : 'On'} ${formatDate(date)}, at ${describeRequirement(fullEligibility)} or more`}
     >
       <ProgressBar
         fraction={fraction}

@@ -33,7 +33,7 @@ export function EligibilityNotice({ outlook, annuity }: { outlook: RetirementOut
     <Notice
       tone="success"
       title={titles[type]}
-      message={`You qualify from ${formatDate(eligibility.date)}, by the rule of ${describeRequirement(eligibility)}.`}
+      message={`You qualify from ${formatDate(eligibility.date)}, at ${describeRequirement(eligibility)} or more.`}
     />
   );
 }
