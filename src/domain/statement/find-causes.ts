@@ -39,7 +39,7 @@ export interface Cause {
   otherResolvedCodes: RowCode[];
 }
 
-export interface Diagnosis {
+interface Diagnosis {
   causes: Cause[];
   /** Tax lines that cannot be judged until the lines that determine taxable wages match. */
   dependentRows: ComparisonRow[];

@@ -22,6 +22,7 @@ const COLUMN_PATTERNS: readonly [ColumnRole, RegExp][] = [
   ['hours', /^(HOURS|HRS)\b/],
   ['other', /^(TYPE|CODE|MISC\.?|RATE|DESCRIPTION)$/],
 ];
+const TEXT_COLUMN_PATTERN = /^(TYPE|CODE|DESCRIPTION)$/;
 const COLUMN_SUFFIX_PATTERN = /^(TO|DATE|PPD|PAY|PERIOD)$/;
 const SEPARATOR_PATTERN = /^[|$:*]+$/;
 
@@ -64,6 +65,14 @@ export function parseColumns(row: Row): Column[] | undefined {
   return columns;
 }
 
+/** The columns under the last two numbers of a total row, for a form whose header is a picture. */
+export function inferColumns({ words }: Row): Column[] {
+  const [current, yearToDate] = words.filter(({ text }) => parseHundredths(text) !== undefined).slice(-2);
+  if (!current || !yearToDate) return [];
+  const description: Column = { text: 'DESCRIPTION', left: 0, right: current.left, role: 'other' };
+  return [description, { ...current, role: 'current' }, { ...yearToDate, role: 'year_to_date' }];
+}
+
 /** In the accessible form of Employee Express, a row is one entry and each value precedes its column's name. */
 function parseAccessibleEntry(words: Span[]): Entry[] {
   const [firstWord] = words;
@@ -96,7 +105,31 @@ export function parseEntries(row: Row, columns: readonly Column[]): Entry[] {
       entries.push({ ...word, numbers: [] });
     }
   }
-  return entries;
+  return hasOnlyAmountColumns(columns) ? entries.map(assignRolesByOrder) : entries;
+}
+
+function hasOnlyAmountColumns(columns: readonly Column[]): boolean {
+  const firstAmountColumn = columns.find(({ role }) => role !== 'other');
+  return (
+    firstAmountColumn?.role === 'current' &&
+    columns.some(({ role }) => role === 'year_to_date') &&
+    columns.every(
+      ({ role, text }) => role === 'current' || role === 'year_to_date' || TEXT_COLUMN_PATTERN.test(text),
+    )
+  );
+}
+
+/** Two amounts fill both columns, so their order decides even where they do not line up with the header. */
+function assignRolesByOrder(entry: Entry): Entry {
+  const [first, second] = entry.numbers;
+  if (!first || !second || entry.numbers.length > 2) return entry;
+  return {
+    ...entry,
+    numbers: [
+      { ...first, role: 'current' },
+      { ...second, role: 'year_to_date' },
+    ],
+  };
 }
 
 function hasTableEdgeBetween(entry: Entry, word: Span, columns: readonly Column[]): boolean {

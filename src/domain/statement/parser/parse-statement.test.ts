@@ -96,6 +96,23 @@ test('reads premium hours from the earnings', () => {
   expect(parsePages([TOTALS, earnings]).extraHours).toEqual({ overtime: 6.5, night: 24 });
 });
 
+test('takes the first of two amounts when a row does not line up with its header', () => {
+  const deductions = createParagraph(
+    'DEDUCTIONS',
+    'TYPE CODE CURRENT YEAR TO DATE',
+    'RETIRE, FERS KF 125.95 377.85',
+  );
+
+  expect(parsePages([TOTALS, deductions]).lines).toEqual([{ code: 'fers', amount: 125_95 }]);
+});
+
+test('reads an NFC table whose header is missing from the text', () => {
+  const isHeader = ([firstCell]) => firstCell === 'ITEM' || firstCell === 'CODE';
+  const page = NFC_PAGES[0].map((table) => ({ ...table, rows: table.rows.filter((row) => !isHeader(row)) }));
+
+  expectSampleFigures(parseStatement(layOutPages([page]), TODAY), 'nfc');
+});
+
 test('reads only the first of two pay periods', () => {
   const laterPage = [
     createParagraph('Pay period ending 10/17/2026'),

@@ -14,7 +14,7 @@ import { findPeriodEnd } from './period-end';
 import { buildRows, joinText, type Row, type TextItem } from './rows';
 import { splitIntoSections, type SectionEntry } from './sections';
 
-/** Without both totals, a document needs this many known deductions to count as a statement. */
+/** Without both totals, an unknown layout needs this many known deductions to count as a statement. */
 const MINIMUM_KNOWN_LINE_COUNT = 3;
 
 /** A figure that was not found is undefined. */
@@ -103,7 +103,8 @@ export function parseStatement(textPages: readonly (readonly TextItem[])[], toda
   const net = findTotal(entries, 'net');
   const lines = listLines(entries, layout);
   const knownLineCount = lines.filter(({ code }) => code !== 'other' && code !== 'unclassified').length;
-  if ((gross === undefined || net === undefined) && knownLineCount < MINIMUM_KNOWN_LINE_COUNT) {
+  const minimumLineCount = layout === 'unknown' ? MINIMUM_KNOWN_LINE_COUNT : 1;
+  if ((gross === undefined || net === undefined) && knownLineCount < minimumLineCount) {
     return { status: 'not_a_statement' };
   }
   return {

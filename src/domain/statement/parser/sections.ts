@@ -1,6 +1,8 @@
-import { hasNumber, parseColumns, parseEntries, type Column, type Entry } from './entries';
+import { hasNumber, inferColumns, parseColumns, parseEntries, type Column, type Entry } from './entries';
 import { findSection, findTotalKind, type Section } from './labels';
-import { findAlignedSpan, type Row, type Span } from './rows';
+import { findAlignedSpan, joinText, type Row, type Span } from './rows';
+
+const NFC_GROSS_LABEL = 'HOURS & GROSS PAY';
 
 export interface SectionEntry extends Entry {
   section: Section;
@@ -21,7 +23,7 @@ function parseHeadings(row: Row): Heading[] {
 
 /** The section that a total row starts. NFC has one table, in which the deductions follow the gross pay. */
 function getSectionAfter(entry: Entry, section: Section): Section {
-  if (entry.text.includes('HOURS & GROSS PAY')) return 'deductions';
+  if (entry.text.includes(NFC_GROSS_LABEL)) return 'deductions';
   return section === 'deductions' && findTotalKind(entry.text) === 'deductions' ? 'totals' : section;
 }
 
@@ -51,6 +53,10 @@ export function splitIntoSections(pages: readonly Row[][]): { entries: SectionEn
         columns = rowColumns ?? columns;
         isInTable ||= rowColumns !== undefined;
         continue;
+      }
+      if (joinText(row.words).includes(NFC_GROSS_LABEL) && columns.length === 0) {
+        columns = inferColumns(row);
+        isInTable = true;
       }
       for (const entry of parseEntries(row, columns)) {
         const heading = findAlignedSpan(entry, headings);

@@ -45,7 +45,7 @@ function StatementRow({ statement: { id, periodEnd, source, net } }: { statement
     <Card style={styles.row}>
       <ListRow
         title={formatDate(periodEnd)}
-        subtitle={`Period ${getPayPeriod(periodEnd).number} · ${source === 'pdf' ? 'From a PDF' : 'Typed'}`}
+        subtitle={`Period ${getPayPeriod(periodEnd).number} · ${source === 'pdf' ? 'PDF' : 'Typed'}`}
         value={formatMoney(net)}
         valueNote="net pay"
         onPress={() => navigation.navigate('StatementResult', { statementId: id })}
