@@ -45,6 +45,10 @@ const iteratorHelperCall = {
   message: 'Hermes does not implement iterator helpers; spread the iterator into an array first.',
 };
 
+const restrictedImportPaths = [
+  { name: 'date-fns', message: 'Import date-fns/<function>; the index evaluates every function at launch.' },
+];
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 
 module.exports = defineConfig([
@@ -70,6 +74,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+      'no-restricted-imports': ['error', { paths: restrictedImportPaths }],
       'no-restricted-properties': ['error', ...restrictedProperties],
       'no-restricted-syntax': ['error', iteratorHelperCall],
       'no-restricted-globals': [
@@ -86,7 +91,10 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', 'zustand', '@generated/*'] },
+        {
+          paths: restrictedImportPaths,
+          patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', 'zustand', '@generated/*'],
+        },
       ],
       'no-restricted-syntax': [
         'error',

@@ -21,6 +21,12 @@ function createNodeProject(displayName, testMatch) {
 /** A project that renders components under the Jest preset of `platform`. */
 function createPhoneProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const libraryTransform = preset.transform['\\.[jt]sx?$'];
+  // Tests run the React Compiler's output for the app's own code, as Metro does.
+  const appTransform = [
+    'babel-jest',
+    { caller: { ...libraryTransform[1].caller, supportsReactCompiler: true } },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -29,7 +35,7 @@ function createPhoneProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.tsx'],
     moduleNameMapper,
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '^(?!.*node_modules).*\\.tsx?$': appTransform, '\\.mjs$': libraryTransform },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(unpdf|@gorhom|'),
     ),

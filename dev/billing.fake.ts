@@ -1,4 +1,5 @@
-import { addDays, addMonths } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 
 import { dollarsToCents } from '@/domain/money/cents';
 import type { BillingService, Entitlement, Plan } from '@/services/billing';

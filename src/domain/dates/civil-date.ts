@@ -1,4 +1,5 @@
-import { addMonths as addMonthsToLocalDate, lightFormat } from 'date-fns';
+import { addMonths as addMonthsToLocalDate } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
 import { z } from 'zod';
 
 export const civilDateSchema = z.iso.date();

@@ -1,3 +1,6 @@
+// The widget library calls these components as plain functions, so they cannot use the compiler's hook.
+'use no memo';
+
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
 
 import type { WidgetColors, WidgetEntry, WidgetSection } from './widget';
