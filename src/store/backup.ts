@@ -59,7 +59,7 @@ export function parseBackup(
   for (const [name, envelope] of Object.entries(content.records)) {
     const record = records.find((candidate) => candidate.name === name && !candidate.isDeviceState);
     if (!record) return { error: { code: 'newer_version' } };
-    const result = record.decode(envelope);
+    const result = record.decode(envelope, { isStrict: true });
     if (result.status === 'newer_version') return { error: { code: 'newer_version' } };
     if (result.status !== 'valid') return { error: { code: 'damaged', recordLabel: record.label } };
     items.push({ record, value: result.value });

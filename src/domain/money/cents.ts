@@ -5,8 +5,6 @@ export const centsSchema = z.int().brand<'Cents'>();
 /** An integer number of US cents. */
 export type Cents = z.infer<typeof centsSchema>;
 
-export const nonNegativeCentsSchema = z.int().nonnegative().brand<'Cents'>();
-
 export const ZERO_CENTS = 0 as Cents;
 
 /** Exceeds the binary floating-point error of a product, and is below the resolution of a six-decimal rate. */

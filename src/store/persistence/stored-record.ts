@@ -34,7 +34,16 @@ export interface StoredRecord<Value> extends RecordDefinition<Value> {
   subscribe(listener: () => void): () => void;
   /** Throws when `value` does not match the schema. */
   encode(value: Value): Envelope;
-  decode(envelope: unknown): DecodeResult<Value>;
+  /** With `isStrict`, a field that the schema would drop makes the envelope unreadable. */
+  decode(envelope: unknown, options?: { isStrict: boolean }): DecodeResult<Value>;
+}
+
+function hasDroppedField(input: unknown, output: unknown): boolean {
+  if (typeof input !== 'object' || input === null) return false;
+  const outputFields: Record<string, unknown> = Object(output);
+  return Object.entries(input).some(
+    ([key, value]) => !(key in outputFields) || hasDroppedField(value, outputFields[key]),
+  );
 }
 
 export function createStoredRecord<Value>(definition: RecordDefinition<Value>): StoredRecord<Value> {
@@ -55,14 +64,16 @@ export function createStoredRecord<Value>(definition: RecordDefinition<Value>): 
         if (state.value !== previousState.value) listener();
       }),
     encode: (value) => ({ version: currentVersion, value: schema.parse(value) }),
-    decode(envelope) {
+    decode(envelope, options) {
       try {
         const { version, value } = envelopeSchema.parse(envelope);
         if (version > currentVersion) return { status: 'newer_version' };
         const migratedValue = migrations
           .slice(version - 1)
           .reduce((result, migrate) => migrate(result), value);
-        return { status: 'valid', value: schema.parse(migratedValue) };
+        const parsedValue = schema.parse(migratedValue);
+        if (options?.isStrict && hasDroppedField(migratedValue, parsedValue)) return { status: 'unreadable' };
+        return { status: 'valid', value: parsedValue };
       } catch {
         return { status: 'unreadable' };
       }

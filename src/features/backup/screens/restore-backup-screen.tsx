@@ -17,7 +17,7 @@ function getErrorMessage(error: BackupError): string {
     case 'newer_version':
       return 'This backup is from a newer GradeStep. Update the app, then try again.';
     case 'damaged':
-      return `This backup is damaged${error.recordLabel ? ` in “${error.recordLabel}”` : ''}. Export a new one from your other phone.`;
+      return `This backup is damaged${error.recordLabel ? ` in “${error.recordLabel}”` : ''}. Update GradeStep on both phones, then export a new one.`;
   }
 }
 
