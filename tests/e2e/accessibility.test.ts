@@ -19,6 +19,11 @@ test('the paywall has no serious axe violation', async () => {
   expect(await listSeriousViolations(await openApp({ path: 'premium' }))).toEqual([]);
 });
 
+test('a screen of text alone can be scrolled with a keyboard', async () => {
+  const page = await openApp({ path: 'sources' }, { viewport: { width: 320, height: 568 } });
+  expect(await listSeriousViolations(page)).toEqual([]);
+});
+
 test('an open sheet has no serious axe violation', async () => {
   const page = await openApp({ path: 'calculator' });
   await press(page, /^Grade,/);

@@ -90,6 +90,7 @@ export function Screen({
             keyboardDismissMode="interactive"
             onScroll={summary && handleScroll}
             scrollEventThrottle={32}
+            tabIndex={0}
           >
             <View
               style={[
