@@ -20,7 +20,7 @@ export function summarizeExtraHours(hours: ExtraHours): string {
   const [firstName] = usedNames;
   if (!firstName) return 'None';
   const firstText = `${formatNumber(hours[firstName])} ${firstName === 'sunday' ? 'Sunday' : firstName}`;
-  return usedNames.length === 1 ? firstText : `${firstText}, …`;
+  return usedNames.length === 1 ? firstText : `${firstText}…`;
 }
 
 /** The message for `hours` after an edit of `editedName`, which can also invalidate the night hours. */
