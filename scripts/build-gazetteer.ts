@@ -31,7 +31,8 @@ function appendPlace(
   fips: string[],
 ): number {
   const placeOffset = places.length;
-  places += `${[zipCode, kind, name, stateCode, ...fips].join(FIELD_SEPARATOR)}\n`;
+  const asciiName = name.replace(/[^ -~]|%/gu, encodeURIComponent);
+  places += `${[zipCode, kind, asciiName, stateCode, ...fips].join(FIELD_SEPARATOR)}\n`;
   return placeOffset;
 }
 

@@ -71,3 +71,7 @@ test('lists a place once when several of its names match', () => {
 test.each(['', ' , ', 'zzyzzq', '00000', '\t\n', 'a'.repeat(121)])('has no result for %j', (query) => {
   expect(searchPlaces(query)).toEqual([]);
 });
+
+test('a name with an accent keeps its spelling', () => {
+  expect(loadGazetteer().searchPlaces('mayaguez pr')[0].name).toBe('Mayagüez');
+});

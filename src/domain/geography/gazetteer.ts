@@ -24,7 +24,10 @@ export interface Place {
 export interface Gazetteer {
   stateNames: Record<string, string>;
   countyNames: Record<string, string>;
-  /** Records of ZIP code (or empty), kind, name, state code and the FIPS code of each county. */
+  /**
+   * Records of ZIP code (or empty), kind, name, state code and the FIPS code of each county. Names are percent-encoded,
+   * because one non-ASCII character would double the size of the whole string in bytecode.
+   */
   places: string;
   /** Records of a space and a normalized name, state code, rank and offset in `places`, by descending rank. */
   nameIndex: string;
@@ -42,7 +45,7 @@ export function readPlace(gazetteer: Gazetteer, startOffset: number): Place {
   );
   const toCounty = (fips: string): County => ({ fips, name: gazetteer.countyNames[fips] ?? fips });
   return {
-    name,
+    name: decodeURIComponent(name),
     stateCode,
     kind: kind as PlaceKind,
     counties: [toCounty(primaryFips), ...otherFips.map(toCounty)],
