@@ -1,4 +1,0 @@
-import type { StoredRecord } from '../persistence/stored-record';
-import { statementsRecord } from './statements';
-
-export const statementRecords: readonly StoredRecord<unknown>[] = [statementsRecord];
