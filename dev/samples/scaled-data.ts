@@ -3,11 +3,13 @@ import { addDays } from '@/domain/dates/civil-date';
 import { MAX_WHEEL_COUNT } from '@/domain/schedule/wheel';
 import { savedPositionsRecord } from '@/store/positions';
 import { marksRecord } from '@/store/schedule/schedule';
+import { statementsRecord } from '@/store/statements/statements';
 import { fitnessRecord } from '@/store/trackers/fitness';
 
 import { SAMPLE_PROFILES } from './profiles';
 import { createWheelEntries, LEAVE_ENTRY } from './schedule';
 import { createEntry, type StorageEntry } from './seed';
+import { createSampleHistory } from './statements/saved-statements';
 
 function createRows<Row>(rowCount: number, createRow: (index: number) => Row): Row[] {
   return Array.from({ length: rowCount }, (_, index) => createRow(index));
@@ -40,6 +42,7 @@ export function createScaledEntries(scale: 1 | 10): StorageEntry[] {
     createEntry(marksRecord, marks),
     createEntry(fitnessRecord, { weeklyAllowanceMinutes: null, entries: workouts }),
     ...createWheelEntries(scale === 1 ? 4 : MAX_WHEEL_COUNT),
+    createEntry(statementsRecord, createSampleHistory(26 * scale)),
     LEAVE_ENTRY,
   ];
 }

@@ -43,8 +43,9 @@ export function MonthGrid({ monthStart, weeks, pattern, today, onSelectDay }: Mo
   const styles = useStyles();
   return (
     <View>
-      {weeks.map((week) => (
-        <Fragment key={week.startDate}>
+      {weeks.map((week, weekIndex) => (
+        // Index keys let a change of month update the cells instead of replacing them.
+        <Fragment key={weekIndex}>
           {week.startsPayPeriod && (
             <Row gap={spacing.sm} style={styles.boundary}>
               <Text
@@ -60,17 +61,17 @@ export function MonthGrid({ monthStart, weeks, pattern, today, onSelectDay }: Mo
             </Row>
           )}
           <Row gap={0} align="stretch">
-            {week.days.map((day) =>
+            {week.days.map((day, weekday) =>
               getMonth(day.date) === getMonth(monthStart) ? (
                 <DayCell
-                  key={day.date}
+                  key={weekday}
                   day={day}
                   pattern={pattern}
                   isToday={day.date === today}
                   onPress={onSelectDay}
                 />
               ) : (
-                <View key={day.date} style={styles.blankCell} />
+                <View key={weekday} style={styles.blankCell} />
               ),
             )}
           </Row>

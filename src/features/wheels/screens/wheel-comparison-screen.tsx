@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatCount, formatWeekdayDate } from '@/components/format';
@@ -25,7 +25,7 @@ import { MAX_PREMIUM_SHIFT_HOURS } from '@/domain/schedule/premium-hours';
 import { listCommonDaysOff } from '@/domain/schedule/wheel-summary';
 import { useToday } from '@/store/clock';
 import { wheelsRecord } from '@/store/schedule/schedule';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { ComparisonDays } from '../components/comparison-days';
 import { WheelTable } from '../components/wheel-table';
@@ -59,6 +59,7 @@ function describeCommonDaysOff(patterns: readonly Pattern[], today: CivilDate): 
 
 export function WheelComparisonScreen() {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const today = useToday();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
@@ -114,16 +115,23 @@ export function WheelComparisonScreen() {
           wheels={wheels}
           onPressWheel={({ id }) => navigation.navigate('WheelEditor', { wheelId: id })}
         >
-          {view === 'days' ? (
-            <>
+          {/* Both views stay mounted, so a switch is immediate and the days keep their scroll position. */}
+          <Column fill gap={0}>
+            <Column fill gap={0} aria-hidden={view !== 'days'}>
               <ComparisonDays startDate={today} wheels={wheels} patterns={patterns} />
               {showsKeyTotals && <ComparisonTotals isCompact wheels={wheels} summaries={summaries} />}
-            </>
-          ) : (
-            <ScrollView nestedScrollEnabled tabIndex={0}>
+            </Column>
+            <ScrollView
+              nestedScrollEnabled
+              tabIndex={0}
+              style={[
+                StyleSheet.absoluteFill,
+                { backgroundColor: colors.card, display: view === 'totals' ? 'flex' : 'none' },
+              ]}
+            >
               <ComparisonTotals isCompact={false} wheels={wheels} summaries={summaries} />
             </ScrollView>
-          )}
+          </Column>
         </WheelTable>
         <Row gap={0}>
           <Column fill>
