@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, ListGroup, ListRow, Screen, Sheet, showToast } from '@/components/ui';
@@ -44,10 +44,11 @@ export function PositionsScreen() {
 
   return (
     <Screen title="Saved positions" isScrollable={false}>
-      <FlashList
+      <FlatList
         data={savedPositions}
         keyExtractor={(savedPosition) => savedPosition.id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={8}
+        windowSize={3}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         renderItem={({ item }) => (
           <SavedPositionCard

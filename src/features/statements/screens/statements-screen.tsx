@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatDate, formatMoney } from '@/components/format';
@@ -60,10 +59,11 @@ export function StatementsScreen() {
   const [latestStatement] = statements;
   return (
     <Screen title="Check a statement" isScrollable={false}>
-      <FlashList
+      <FlatList
         data={statements}
         keyExtractor={(statement) => statement.id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={8}
+        windowSize={3}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         renderItem={({ item }) => <StatementRow statement={item} />}
