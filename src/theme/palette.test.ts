@@ -20,6 +20,7 @@ const COLOR_PAIRS = [
   ...TONES.map((tone) => [tone, `${tone}Tint`]),
   ['textMuted', 'track'],
   ['onPrimary', 'primary'],
+  ['inverseAccent', 'text'],
 ];
 
 test.each([

@@ -14,6 +14,7 @@ export type ColorName =
   | 'primaryOverlay'
   | 'hero'
   | 'heroBorder'
+  | 'inverseAccent'
   | 'scrim'
   | Tone
   | `${Tone}Tint`
@@ -41,6 +42,7 @@ export const darkPalette: Palette = {
   textMuted: '#9FB1C5',
   hero: '#0B2540',
   heroBorder: '#19466F',
+  inverseAccent: '#006BAA',
   accent: '#50C7EF',
   accentTint: '#123A57',
   accentFill: '#50C7EF',
@@ -72,6 +74,7 @@ export const lightPalette: Palette = {
   textMuted: '#5A6A80',
   hero: '#EDF5FF',
   heroBorder: '#BCD5F0',
+  inverseAccent: '#50C7EF',
   accent: '#006BAA',
   accentTint: '#E1F0FB',
   accentFill: '#2D9CDB',

@@ -10,6 +10,7 @@ import { clamp, listValueTicks } from './scale';
 
 const HEIGHT = 172;
 const MARGIN = { top: 10, right: 8, bottom: 24, left: 46 };
+const AXIS_LABEL_BASELINE = HEIGHT - 4;
 const LABEL_FONT_SIZE = 11;
 const LABEL_HALF_WIDTH = 18;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -37,6 +38,8 @@ export interface ChartProps {
   selectedIndex: number;
   onSelect: (index: number) => void;
   formatValue: (value: number) => string;
+  /** Names the horizontal axis when its labels are bare numbers. */
+  axisTitle?: string;
 }
 
 interface ChartFrameProps extends ChartProps {
@@ -123,11 +126,16 @@ export function ChartFrame(props: ChartFrameProps) {
                 </SvgText>
               </Fragment>
             ))}
+            {props.axisTitle !== undefined && (
+              <SvgText x={0} y={AXIS_LABEL_BASELINE} {...labelStyle} fontFamily={fontFamilies.semibold}>
+                {props.axisTitle}
+              </SvgText>
+            )}
             {props.axisLabels.map(({ fraction, text }) => (
               <SvgText
                 key={fraction}
                 x={Math.min(plot.getX(fraction), width - LABEL_HALF_WIDTH)}
-                y={HEIGHT - 4}
+                y={AXIS_LABEL_BASELINE}
                 textAnchor="middle"
                 {...labelStyle}
               >

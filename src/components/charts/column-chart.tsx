@@ -12,6 +12,7 @@ const COLUMN_WIDTH_FRACTION = 0.72;
 const UNSELECTED_OPACITY = 0.62;
 
 interface ChartColumn {
+  /** Adjacent columns with the same label, such as a month, are labelled once. */
   label: string;
   /** Stacked from the bottom, in the order of `tones`. */
   values: readonly number[];
@@ -31,6 +32,9 @@ function sumValues(values: readonly number[]): number {
 export function ColumnChart({ columns, tones, reference, ...frameProps }: ColumnChartProps) {
   const { colors } = useTheme();
   const getFraction = (index: number) => (index + 0.5) / columns.length;
+  const distinctLabels = columns
+    .map((column, index) => ({ fraction: getFraction(index), text: column.label }))
+    .filter(({ text }, index) => text !== columns[index - 1]?.label);
 
   function renderPlot(plot: Plot) {
     const columnWidth = Math.min(MAXIMUM_COLUMN_WIDTH, (plot.width / columns.length) * COLUMN_WIDTH_FRACTION);
@@ -79,10 +83,7 @@ export function ColumnChart({ columns, tones, reference, ...frameProps }: Column
       getIndexAt={(fraction) => Math.floor(fraction * columns.length)}
       minimumValue={0}
       maximumValue={Math.max(reference?.value ?? 0, ...columns.map((column) => sumValues(column.values)))}
-      axisLabels={sampleEvenly(
-        columns.map((column, index) => ({ fraction: getFraction(index), text: column.label })),
-        MAXIMUM_LABEL_COUNT,
-      )}
+      axisLabels={sampleEvenly(distinctLabels, MAXIMUM_LABEL_COUNT)}
       renderPlot={renderPlot}
     />
   );

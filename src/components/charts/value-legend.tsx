@@ -5,7 +5,7 @@ import { radii, spacing, useTheme } from '@/theme';
 
 import { getFill, type ChartTone } from './chart-tone';
 
-interface LegendItem {
+export interface LegendItem {
   label: string;
   valueText: string;
   tone: ChartTone;

@@ -134,7 +134,7 @@ export function explainStateTax(line: StateTaxLine, years: Paycheck['years']): A
     rows: line.tax && line.method !== 'typed' ? createStateRows(line, line.tax) : [],
     notes: [
       notesByMethod[line.method],
-      line.state.code === 'MD' && 'Your statement may show state and county tax as one line.',
+      line.state.code === 'MD' && 'Your statement may combine state and county tax.',
     ],
     source: line.formula?.publication ?? `${name} tax rules, ${years.stateTax}`,
     edit: EDIT_STATE,

@@ -41,7 +41,13 @@ function ExplanationContent({ explanation }: { explanation: Explanation }) {
           {note}
         </Text>
       ))}
-      <Row gap={spacing.sm} accessible role="group" aria-label={`Source: ${explanation.source}`}>
+      <Row
+        gap={spacing.sm}
+        align="flex-start"
+        accessible
+        role="group"
+        aria-label={`Source: ${explanation.source}`}
+      >
         <Icon name="document-text-outline" size={16} color="textMuted" />
         <Text variant="caption" color="textMuted" style={styles.source}>
           {explanation.source}

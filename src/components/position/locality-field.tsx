@@ -47,7 +47,7 @@ export function LocalityField({ payTable, position, onSelect, style }: LocalityF
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Duty station"
-        subtitle="Locality pay follows where you work, not where you live."
+        subtitle="Locality pay follows where you work."
         isFullHeight
       >
         <LocalitySheetContent

@@ -46,6 +46,8 @@ export function PositionEditor({
     flexGrow: flexBasis,
     flexBasis: isLargeText ? ('100%' as const) : flexBasis,
   });
+  const leftFieldStyle = getFieldStyle(136);
+  const rightFieldStyle = getFieldStyle(114);
 
   const changePosition = (changedPosition: Position) => onChange({ position: changedPosition, taxLocation });
   const getAnnualRate = (tileGrade: number, tileStep: number) =>
@@ -64,7 +66,7 @@ export function PositionEditor({
           getTileLabel={(tileGrade) => `GS-${tileGrade}`}
           getAnnualRate={(tileGrade) => getAnnualRate(tileGrade, step)}
           onChange={(newGrade) => changePosition(setGradeAndStep(position, newGrade, step))}
-          style={getFieldStyle(92)}
+          style={getFieldStyle(88)}
         />
         <RateTileField
           label="Step"
@@ -77,12 +79,12 @@ export function PositionEditor({
           }
           getAnnualRate={(tileStep) => getAnnualRate(grade, tileStep)}
           onChange={(newStep) => changePosition(setGradeAndStep(position, grade, newStep))}
-          style={getFieldStyle(72)}
+          style={getFieldStyle(66)}
         />
         <SeriesField
           value={position.series}
           onChange={(series) => changePosition(setSeries(position, series))}
-          style={getFieldStyle(88)}
+          style={getFieldStyle(94)}
         />
       </Row>
       {step === MAXIMUM_STEP && (
@@ -93,21 +95,21 @@ export function PositionEditor({
           payTable={payTable}
           position={position}
           onSelect={(workplace) => onChange(moveJob(tables, job, workplace))}
-          style={getFieldStyle(148)}
+          style={leftFieldStyle}
         />
-        {children?.(getFieldStyle(108))}
+        {children?.(rightFieldStyle)}
       </Row>
       <Row gap={spacing.sm} align="stretch" wrap>
         <TaxLocationField
           value={taxLocation}
           onChange={(changedLocation) => onChange({ position, taxLocation: changedLocation })}
-          style={getFieldStyle(128)}
+          style={leftFieldStyle}
         />
         <PayDetailsField
           payTable={payTable}
           position={position}
           onChange={changePosition}
-          style={getFieldStyle(128)}
+          style={rightFieldStyle}
         />
       </Row>
       <TableFallbackNotice payTable={payTable} position={position} />

@@ -94,7 +94,7 @@ export function LastStepDateField({ profile, onChange, ...fieldProps }: ProfileD
       hint={
         lastStepIncreaseDate > today
           ? `Step ${step} begins on this date. If you’re already at step ${step}, enter when it began.`
-          : 'The effective date of your last step increase, promotion or hiring.'
+          : 'The date that your last step increase, promotion or hiring took effect.'
       }
       validate={validateStepDate}
       value={profile.lastStepIncreaseDate}

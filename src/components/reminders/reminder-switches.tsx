@@ -36,7 +36,7 @@ export function ReminderSwitches({ children }: { children?: ReactNode }) {
           tone="warning"
           icon="notifications-off"
           title="Notifications are off for GradeStep"
-          message="Allow them in your phone’s Settings, under Notifications. Then turn the reminders back on here."
+          message="Allow them in your phone’s Settings, then turn the reminders back on here."
           action={{ label: 'Open Settings', onPress: () => void openSystemSettings() }}
         />
       )}

@@ -1,5 +1,7 @@
+import { Fragment } from 'react';
+
 import type { Arithmetic } from '@/components/paycheck/explanation';
-import { Card, Column, Disclosure, Footnote, ListRow, SectionHeader } from '@/components/ui';
+import { Card, Column, Disclosure, Divider, Footnote, ListRow, SectionHeader } from '@/components/ui';
 import { spacing } from '@/theme';
 
 /** The arithmetic of a tool's answer, with its source. */
@@ -10,12 +12,10 @@ export function ArithmeticDisclosure({ rows, source }: Pick<Arithmetic, 'rows' |
         {rows.map(
           (row) =>
             row && (
-              <ListRow
-                key={row.label}
-                title={row.label}
-                value={row.value}
-                emphasis={row.isResult ? 'strong' : 'muted'}
-              />
+              <Fragment key={row.label}>
+                <Divider />
+                <ListRow title={row.label} value={row.value} emphasis={row.isResult ? 'strong' : 'muted'} />
+              </Fragment>
             ),
         )}
       </Column>

@@ -66,7 +66,7 @@ export function StackedBar({ segments, accessibilityLabel }: StackedBarProps) {
 
 export function Legend({ items }: { items: readonly { label: string; tone: Tone }[] }) {
   return (
-    <Row wrap style={styles.legend}>
+    <Row wrap style={{ rowGap: spacing.xs }}>
       {items.map((item) => (
         <Row key={item.label} gap={5}>
           <Dot tone={item.tone} />
@@ -117,6 +117,5 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', height: 8, borderRadius: radii.pill },
   stack: { flexDirection: 'row', height: 10, gap: 2 },
   segment: { minWidth: 6, borderRadius: radii.pill },
-  legend: { rowGap: spacing.xs, columnGap: spacing.md },
   step: { flex: 1, borderRadius: radii.pill },
 });

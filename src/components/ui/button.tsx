@@ -55,7 +55,7 @@ export function Button({
       <Text
         variant={variant === 'link' ? 'strong' : 'heading'}
         color={color}
-        align="center"
+        align={icon ? 'left' : 'center'}
         style={styles.label}
       >
         {label}

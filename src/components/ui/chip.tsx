@@ -23,6 +23,7 @@ export function Chip({ label, onPress, accessibilityLabel = label, icon, tone, i
   const { colors } = useTheme();
   const color = tone ?? (isSelected ? 'accent' : 'text');
   const backgroundColor = color === 'text' ? colors.surface : colors[`${color}Tint`];
+  const restingBorderColor = color === 'text' ? colors.border : backgroundColor;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -32,7 +33,7 @@ export function Chip({ label, onPress, accessibilityLabel = label, icon, tone, i
         playSelectionHaptic();
         onPress();
       }}
-      style={[styles.chip, { backgroundColor, borderColor: isSelected ? colors[color] : backgroundColor }]}
+      style={[styles.chip, { backgroundColor, borderColor: isSelected ? colors[color] : restingBorderColor }]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="caption" weight="semibold" color={color} style={styles.label}>

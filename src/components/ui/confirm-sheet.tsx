@@ -1,3 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -24,7 +28,9 @@ export function ConfirmSheet({
 }: ConfirmSheetProps) {
   return (
     <Sheet {...sheetProps}>
-      <Text color="textMuted">{message}</Text>
+      <Text color="textMuted" style={styles.message}>
+        {message}
+      </Text>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
@@ -37,3 +43,5 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginTop: -spacing.md, marginBottom: spacing.sm } });

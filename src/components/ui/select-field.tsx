@@ -29,7 +29,7 @@ export function SelectButton({ label, valueText, onPress, variant = 'inset', sty
       onPress={() => onPress()}
       style={[styles.button, variant === 'card' && styles.cardButton, style]}
     >
-      <Column gap={1} fill>
+      <Column gap={1} fill style={styles.texts}>
         <Text variant="label" weight="regular" color="textMuted">
           {label}
         </Text>
@@ -45,6 +45,8 @@ export function SelectButton({ label, valueText, onPress, variant = 'inset', sty
 export interface SelectOption<Value> {
   value: Value;
   label: string;
+  /** Muted text on the label's line. */
+  labelNote?: string;
   description?: string;
   /** Shown at the right of the row. */
   detail?: string;
@@ -68,6 +70,7 @@ export function OptionList<Value>({
         <RadioRow
           key={String(option.value)}
           title={option.label}
+          titleNote={option.labelNote}
           subtitle={option.description}
           value={option.detail}
           isSelected={option.value === value}
@@ -128,10 +131,17 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
     backgroundColor: colors.surface,
   },
-  cardButton: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  texts: { alignSelf: 'flex-start' },
+  cardButton: {
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }));

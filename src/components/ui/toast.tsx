@@ -5,11 +5,11 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { contentColumn, createStyles, radii, spacing } from '@/theme';
+import { contentColumn, createStyles, MINIMUM_TOUCH_SIZE, radii, spacing } from '@/theme';
 
-import { Button } from './button';
 import type { Action } from './notice';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface Toast {
   message: string;
@@ -21,7 +21,7 @@ const useToastStore = create<{ toast?: Toast }>(() => ({}));
 const VISIBLE_MILLISECONDS = 3500;
 const VISIBLE_WITH_ACTION_MILLISECONDS = 8000;
 /** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 112;
 
 /** Shows a brief confirmation, optionally with an action such as Undo. */
 export function showToast(message: string, action?: Action): void {
@@ -59,18 +59,22 @@ export function ToastHost() {
         entering={FadeInDown.duration(180)}
         style={[styles.toast, !action && styles.passiveToast]}
       >
-        <Text weight="medium" style={styles.message}>
+        <Text weight="medium" color="background" style={styles.message}>
           {message}
         </Text>
         {action && (
-          <Button
-            variant="link"
-            label={action.label}
+          <Touchable
+            accessibilityLabel={action.label}
             onPress={() => {
               hideToast();
               action.onPress();
             }}
-          />
+            style={styles.action}
+          >
+            <Text variant="strong" color="inverseAccent">
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </Animated.View>
     </KeyboardStickyView>
@@ -87,10 +91,14 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
-    borderWidth: 1,
-    borderColor: colors.heroBorder,
-    backgroundColor: colors.hero,
+    backgroundColor: colors.text,
     boxShadow: `0 6px 20px ${colors.scrim}40`,
+  },
+  action: {
+    minHeight: MINIMUM_TOUCH_SIZE,
+    minWidth: MINIMUM_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   passiveToast: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.md },
