@@ -14,7 +14,7 @@ function describeReason(reason: NetChangeReason, { position, years, tsp }: Paych
     additional_medicare: 'Additional Medicare tax applies',
     tsp_limit_reached: 'TSP reaches its yearly limit',
     tsp_stops: 'TSP contributions stop',
-    roth_catch_up: tsp.traditional > 0 ? 'TSP catch-up starts, as Roth' : 'All TSP is now Roth catch-up',
+    roth_catch_up: tsp.traditional > 0 ? 'Roth catch-up starts' : 'All TSP is now Roth catch-up',
     tsp_election: 'Your current TSP election starts',
     account_limit: 'An FSA or HSA is at its yearly limit',
     fehb_premium: 'The new health premium starts',

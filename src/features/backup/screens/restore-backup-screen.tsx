@@ -83,7 +83,7 @@ export function RestoreBackupScreen() {
         <EmptyState
           icon="download-outline"
           title="Bring your data over"
-          message="Choose the file you exported from Settings. You’ll see what’s in it before anything changes."
+          message="Choose the file you exported from Settings. You’ll see what’s in it first."
           action={{ label: 'Choose a file', onPress: () => void chooseFile() }}
         />
       )}

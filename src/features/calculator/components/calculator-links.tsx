@@ -44,7 +44,7 @@ export function CalculatorLinks({ calculation }: { calculation: Calculation }) {
           icon="bar-chart-outline"
           tone="success"
           title="Paychecks through the year"
-          subtitle={`Every pay date in ${payYear.year}, and why it changes`}
+          subtitle={`Every pay date in ${payYear.year}`}
           onPress={() =>
             navigation.navigate('PayYear', {
               job: isProfileJob ? undefined : job,

@@ -1,6 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+
 import { formatDollars, formatMoney } from '@/components/format';
 import { formatPosition } from '@/components/position/position-texts';
-import { Badge, Card, Column, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { Badge, Card, Column, IconButton, StatRow, Text } from '@/components/ui';
 import { getNextPayday } from '@/domain/dates/pay-dates';
 import { calculatePaycheckInYear } from '@/domain/paycheck/paycheck-sequence';
 import { getJobKey } from '@/domain/profile/edit-job';
@@ -28,43 +30,47 @@ export function SavedPositionCard({ savedPosition, onLoad, onOpenMenu }: SavedPo
   );
   const positionText = formatPosition(getPayTable(tables, today), savedPosition.position);
   const isCurrent = getJobKey(savedPosition) === getJobKey(profile);
-  const payText = `take-home · ${formatDollars(paycheck.salary.annualRate)} a year`;
+  const takeHomeText = formatMoney(paycheck.net);
+  const salaryText = formatDollars(paycheck.salary.annualRate);
 
   return (
-    <Card style={{ marginBottom: spacing.md, paddingRight: spacing.xs }}>
-      <Row gap={0}>
-        <Touchable
-          accessibilityLabel={`Load ${label}${isCurrent ? ', current position' : ''}, ${formatMoney(paycheck.net)} ${payText}`}
-          onPress={onLoad}
-          style={{ flex: 1 }}
-        >
-          <Column gap={2}>
-            <Row gap={spacing.sm} wrap>
-              <Text variant="heading" style={{ flexShrink: 1 }}>
-                {label}
-              </Text>
-              {isCurrent && <Badge label="Current" tone="success" />}
-            </Row>
-            {label !== positionText && (
-              <Text variant="caption" color="textMuted">
-                {positionText}
-              </Text>
-            )}
+    <View style={styles.container}>
+      <Card
+        variant={isCurrent ? 'hero' : 'card'}
+        accessibilityLabel={`Load ${label}${isCurrent ? ', current position' : ''}, ${takeHomeText} take-home · ${salaryText} a year`}
+        onPress={onLoad}
+      >
+        <Column gap={spacing.xs} align="flex-start" style={styles.titles}>
+          <Text variant="heading">{label}</Text>
+          {label !== positionText && (
             <Text variant="caption" color="textMuted">
-              <Text variant="strong" color="success">
-                {formatMoney(paycheck.net)}
-              </Text>{' '}
-              {payText}
+              {positionText}
             </Text>
-          </Column>
-        </Touchable>
+          )}
+          {isCurrent && <Badge label="Current" tone="success" />}
+        </Column>
+        <StatRow
+          stats={[
+            { label: 'Biweekly take-home', value: takeHomeText, color: 'success' },
+            { label: 'Salary', value: salaryText },
+          ]}
+        />
+      </Card>
+      <View style={styles.menuButton}>
         <IconButton
           icon="ellipsis-horizontal"
           size={20}
+          color="textMuted"
           accessibilityLabel={`Options for ${label}`}
           onPress={onOpenMenu}
         />
-      </Row>
-    </Card>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { marginBottom: spacing.md },
+  titles: { marginRight: spacing.xl + spacing.sm },
+  menuButton: { position: 'absolute', top: 6, right: spacing.xs },
+});

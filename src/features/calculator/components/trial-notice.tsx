@@ -9,7 +9,7 @@ export function TrialNotice({ job }: { job: Job }) {
   return (
     <Notice
       icon="flask"
-      message="You’re trying a position. Your profile hasn’t changed."
+      message="You’re trying out another position. Your own profile hasn’t changed."
       action={{ label: 'Back to my position', onPress: () => updateTrial({ job: undefined }) }}
       secondaryAction={{ label: 'Make it mine', onPress: () => makeCurrent(job) }}
     />

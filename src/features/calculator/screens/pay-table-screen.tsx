@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { formatDollars, formatPercent } from '@/components/format';
 import { getLocalityName } from '@/components/position/position-texts';
-import { Card, Column, Legend, Row, Screen, Text, Touchable } from '@/components/ui';
+import { Card, Column, Row, Screen, Text, Touchable } from '@/components/ui';
 import { listRateGrid, resolvePayScale, type TableRate } from '@/domain/pay/salary';
 import { setGradeAndStep } from '@/domain/profile/edit-job';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -81,11 +81,15 @@ export function PayTableScreen() {
       <Column gap={2}>
         <Text variant="heading">{getLocalityName(scale.locality)}</Text>
         <Text variant="caption" color="textMuted">
-          Includes {formatPercent(scale.locality.percent)} locality pay. Tap a salary to see its paycheck.
+          With {formatPercent(scale.locality.percent)} locality pay. Tap a salary to try it.
         </Text>
       </Column>
       {usedMarks.length > 0 && (
-        <Legend items={usedMarks.map(({ symbol, label, tone }) => ({ label: `${symbol} ${label}`, tone }))} />
+        <Row wrap>
+          {usedMarks.map(({ symbol, label, tone }) => (
+            <Text key={symbol} variant="label" color={tone}>{`${symbol} ${label}`}</Text>
+          ))}
+        </Row>
       )}
       <Card style={styles.table}>
         <View aria-hidden style={styles.gradeColumn}>

@@ -40,7 +40,9 @@ export function FiveYearCard({ first, second }: { first: ComparedJob; second: Co
       <CardHeader
         title="Five-year earnings"
         trailing={
-          lead === 0 ? 'The same' : `${lead > 0 ? 'B' : 'A'} by ${formatDollars(roundCents(Math.abs(lead)))}`
+          lead === 0
+            ? 'The same'
+            : `${lead > 0 ? 'B' : 'A'} leads by ${formatDollars(roundCents(Math.abs(lead)))}`
         }
       />
       <ComparisonBars

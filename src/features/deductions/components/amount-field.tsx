@@ -9,6 +9,7 @@ import type { DraftProps } from '../hooks/use-deductions-draft';
 interface AmountFieldProps extends DraftProps {
   label: string;
   hint?: string;
+  unit?: string;
   value: Cents;
   onChange: (value: Cents) => void;
   isAnnual?: boolean;

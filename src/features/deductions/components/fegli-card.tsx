@@ -27,7 +27,7 @@ interface MultipleRowProps {
 /** The description runs below the stepper, because it is too long to sit beside it. */
 function MultipleRow({ description, ...stepperProps }: MultipleRowProps) {
   return (
-    <Column gap={spacing.xs}>
+    <Column gap={spacing.xs} style={{ paddingVertical: spacing.md }}>
       <StepperRow {...stepperProps} maximum={MAXIMUM_FEGLI_MULTIPLE} formatValue={formatMultiple} />
       <Text variant="caption" color="textMuted">
         {description}
@@ -78,25 +78,23 @@ export function FegliCard({ draft }: DraftProps) {
               isOn={fegli.hasOptionA}
               onChange={(hasOptionA) => changeFegli({ hasOptionA })}
             />
+            <Divider />
+            <MultipleRow
+              label="Option B"
+              description={describeCoverage('fegli_option_b', 'Multiples of your salary')}
+              value={fegli.optionBMultiple}
+              onChange={(optionBMultiple) => changeFegli({ optionBMultiple })}
+            />
+            <Divider />
+            <MultipleRow
+              label="Option C"
+              description={describeCoverage('fegli_option_c', 'For your spouse and children')}
+              value={fegli.optionCMultiple}
+              onChange={(optionCMultiple) => changeFegli({ optionCMultiple })}
+            />
           </>
         )}
       </Column>
-      {fegli.hasBasic && (
-        <>
-          <MultipleRow
-            label="Option B"
-            description={describeCoverage('fegli_option_b', 'Multiples of your salary')}
-            value={fegli.optionBMultiple}
-            onChange={(optionBMultiple) => changeFegli({ optionBMultiple })}
-          />
-          <MultipleRow
-            label="Option C"
-            description={describeCoverage('fegli_option_c', 'For your spouse and children')}
-            value={fegli.optionCMultiple}
-            onChange={(optionCMultiple) => changeFegli({ optionCMultiple })}
-          />
-        </>
-      )}
       {hasFegliOptions(fegli) && <DraftBirthDateField draft={draft} />}
     </DeductionCard>
   );

@@ -68,7 +68,7 @@ function FormulaFields({
       <AmountField
         draft={draft}
         label="Extra state withholding"
-        hint="Each paycheck."
+        unit="a paycheck"
         value={form.extraWithholding}
         onChange={(extraWithholding) => onChange({ extraWithholding })}
       />

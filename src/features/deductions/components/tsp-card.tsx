@@ -40,7 +40,7 @@ function MatchNotice({ outlook }: { outlook: TspOutlook }) {
   return (
     <Notice
       tone="warning"
-      title={`You’d lose ${formatMoney(lostMatch)} of match this year`}
+      title={`You’d lose ${formatMoney(lostMatch)} of match`}
       message={`${cause} Your agency adds ${formatMoney(agencyContribution)} to this paycheck.`}
     />
   );

@@ -81,7 +81,7 @@ function AdjustmentsStep({ draft, onChange }: StepProps) {
       <AmountField
         draft={draft}
         label="4(c) Extra withholding"
-        hint="Each paycheck."
+        unit="a paycheck"
         value={w4.extraWithholding}
         onChange={(extraWithholding) => onChange({ extraWithholding })}
       />
@@ -113,7 +113,7 @@ export function W4Section({ draft }: DraftProps) {
           <ListGroup>
             <SwitchRow
               title="Box 2(c) is checked"
-              subtitle="For two jobs in the household with similar pay"
+              subtitle="For two jobs with similar pay"
               isOn={w4.hasMultipleJobs}
               onChange={(hasMultipleJobs) => changeW4({ hasMultipleJobs })}
             />

@@ -43,7 +43,7 @@ export function FitnessTrackerScreen() {
           icon="fitness-outline"
           tone="violet"
           title="No workouts yet"
-          message="Log the duty time you spend on fitness, and see how much of each week’s allowance is left."
+          message="Log the duty time you spend on fitness, and see what’s left each week."
           action={{ label: 'Log a workout', onPress: openNewEntry }}
         />
       )}

@@ -32,7 +32,7 @@ export function AccrualDateField({ context }: { context: LeaveContext }) {
         message={
           isRateKnown
             ? describeAccrual(context, today)
-            : 'Add this date to get your own rate. Until then, annual leave is counted at the lowest one.'
+            : 'Add this date to get your annual leave rate. Until then, the lowest rate is used.'
         }
       />
     </>

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { PeriodSwitcher } from '@/components/calendar/period-switcher';
 import { formatDateRange, formatHours, formatShortHours } from '@/components/calendar/schedule-text';
-import { ColumnChart } from '@/components/charts';
+import { ColumnChart, ValueLegend, type LegendItem } from '@/components/charts';
 import { formatDate, formatMonthDay, formatNumber } from '@/components/format';
 import { Button, Card, Column, Divider, ListRow, Text } from '@/components/ui';
 import { getLeaveYear, getPayPeriod } from '@/domain/dates/pay-periods';
@@ -26,13 +26,32 @@ function LedgerListRow({ row }: { row: LedgerRow }) {
       <Divider />
       <ListRow
         title={formatDateRange(period.startDate, period.endDate)}
-        titleNote={`PP ${period.number}`}
+        titleNote={`Period ${period.number}`}
         subtitle={changes.filter(Boolean).join(' · ')}
         value={formatShortHours(balanceHours)}
         valueColor={balanceHours < 0 ? 'danger' : 'text'}
       />
     </>
   );
+}
+
+function LedgerLegend({ row, ceilingHours }: { row: LedgerRow; ceilingHours: number | undefined }) {
+  const items: LegendItem[] = [
+    {
+      label: `Balance on ${formatMonthDay(row.period.endDate)}`,
+      valueText: formatShortHours(row.balanceHours),
+      tone: 'accent',
+    },
+  ];
+  if (ceilingHours) {
+    items.push({
+      label: 'Most you can carry over',
+      valueText: formatShortHours(ceilingHours),
+      tone: 'warning',
+      isLine: true,
+    });
+  }
+  return <ValueLegend items={items} />;
 }
 
 export function LedgerCard({ context, kind }: { context: LeaveContext; kind: LeaveKind }) {
@@ -65,25 +84,27 @@ export function LedgerCard({ context, kind }: { context: LeaveContext; kind: Lea
         hasPrevious={startingDate < getLeaveYear(year - 1).endDate}
         onStep={(direction) => setYear(year + direction)}
       />
-      <Text variant="caption" color="textMuted" align="center">
-        {ceilingHours && selectedRow
-          ? `${selectionText} · dashed line: ${ceilingHours}-hour ceiling`
-          : selectionText}
-      </Text>
-      {selectedRow && (
-        <ColumnChart
-          columns={rows.map((row) => ({
-            label: formatMonthDay(row.period.endDate).slice(0, 3),
-            values: [row.balanceHours],
-          }))}
-          tones={['accent']}
-          reference={ceilingHours ? { value: ceilingHours, tone: 'warning' } : undefined}
-          selectedIndex={selectedIndex}
-          onSelect={(index) => setSelectedNumber(rows[index]?.period.number ?? selectedNumber)}
-          selectionText={selectionText}
-          accessibilityLabel={`Balance at the end of each pay period of leave year ${year}`}
-          formatValue={formatShortHours}
-        />
+      {selectedRow ? (
+        <>
+          <ColumnChart
+            columns={rows.map((row) => ({
+              label: formatMonthDay(row.period.endDate).slice(0, 3),
+              values: [row.balanceHours],
+            }))}
+            tones={['accent']}
+            reference={ceilingHours ? { value: ceilingHours, tone: 'warning' } : undefined}
+            selectedIndex={selectedIndex}
+            onSelect={(index) => setSelectedNumber(rows[index]?.period.number ?? selectedNumber)}
+            selectionText={selectionText}
+            accessibilityLabel={`Balance at the end of each pay period of leave year ${year}`}
+            formatValue={formatShortHours}
+          />
+          <LedgerLegend row={selectedRow} ceilingHours={ceilingHours} />
+        </>
+      ) : (
+        <Text variant="caption" color="textMuted" align="center">
+          {selectionText}
+        </Text>
       )}
       <Column gap={0}>
         {visibleRows.map((row) => (

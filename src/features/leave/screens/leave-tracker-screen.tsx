@@ -86,7 +86,7 @@ export function LeaveTrackerScreen() {
         <EmptyState
           icon="sunny-outline"
           title="Know your leave on any day"
-          message="Enter the balances from one statement, and GradeStep keeps them current from your calendar."
+          message="Enter the balances from one statement, and your calendar keeps them current."
           action={{ label: 'Enter my balances', onPress: openBalanceSheet }}
         />
       ) : (
@@ -111,7 +111,7 @@ export function LeaveTrackerScreen() {
             <ListRow
               icon="document-text-outline"
               title="Correct from a statement"
-              subtitle={`Counting from ${formatHours(startingBalance.hours)} on ${formatDate(startingBalance.periodEndDate)}`}
+              subtitle={`From ${formatHours(startingBalance.hours)} on ${formatDate(startingBalance.periodEndDate)}`}
               onPress={openBalanceSheet}
             />
           </ListGroup>

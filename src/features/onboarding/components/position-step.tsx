@@ -46,7 +46,7 @@ export function PositionStep({ draft: { position }, onChange }: OnboardingStepPr
       <Footnote icon="information-circle-outline">
         Series and agency are optional. They find any special rate you’re owed.
       </Footnote>
-      <Footnote icon="lock-closed-outline">No account. Everything you enter stays on this phone.</Footnote>
+      <Footnote icon="lock-closed-outline">No account. Your entries stay on this phone.</Footnote>
       <Button
         variant="link"
         label="Restore from a backup"

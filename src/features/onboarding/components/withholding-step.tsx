@@ -31,7 +31,8 @@ export function WithholdingStep({ draft, onChange }: OnboardingStepProps) {
         options={retirementPlanSchema.options.map((plan) => ({
           value: plan,
           label: RETIREMENT_PLAN_LABELS[plan].hired,
-          detail: `${RETIREMENT_PLAN_LABELS[plan].name} · ${formatRate(rules.fersContribution.regular[plan])}`,
+          labelNote: RETIREMENT_PLAN_LABELS[plan].name,
+          detail: formatRate(rules.fersContribution.regular[plan]),
         }))}
         value={draft.retirementPlan}
         onChange={(retirementPlan) => onChange({ retirementPlan })}

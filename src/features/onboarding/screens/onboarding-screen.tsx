@@ -27,7 +27,7 @@ import { WORKPLACE_STEP_INDEX } from '../onboarding-form';
 const STEPS = [
   {
     title: 'Know every paycheck',
-    subtitle: 'Start with your grade and step, or the ones in your offer.',
+    subtitle: 'Start with your grade and step, or with the ones in your job offer.',
     Step: PositionStep,
   },
   { title: 'Where do you work?', subtitle: 'Locality pay follows your duty station.', Step: WorkplaceStep },

@@ -28,6 +28,7 @@ export function AnnuityHero({ outlook, annuity }: { outlook: RetirementOutlook; 
           accessibilityLabel="Monthly annuity by retirement age"
           selectionText={`${caption}, ${formatDollars(selected.monthlyAmount)} a month`}
           formatValue={formatAxisDollars}
+          axisTitle="Age"
           tones={['accent']}
           columns={annuities.map(({ ageAtSeparation, monthlyAmount }) => ({
             label: String(ageAtSeparation),
@@ -39,7 +40,7 @@ export function AnnuityHero({ outlook, annuity }: { outlook: RetirementOutlook; 
         stats={[
           { label: 'A year', value: formatMoney(selected.annualAmount) },
           { label: 'High-3', value: formatDollars(selected.high3) },
-          { label: 'Years', value: formatNumber(toServiceYears(selected.creditedService)) },
+          { label: 'Service years', value: formatNumber(toServiceYears(selected.creditedService)) },
         ]}
       />
     </ToolHero>

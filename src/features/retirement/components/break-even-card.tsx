@@ -49,6 +49,7 @@ export function BreakEvenCard({ earlyAnnuity, alternative }: BreakEvenCardProps)
           accessibilityLabel={`Total retirement income by age. ${title}`}
           selectionText={legendItems.map(({ label, valueText }) => `${label}, ${valueText}`).join('. ')}
           formatValue={formatAxisDollars}
+          axisTitle="Age"
           labels={totalsByAge.map(({ age }) => String(age))}
           series={SERIES.map(({ key, tone }) => ({
             tone,

@@ -37,6 +37,7 @@ export function IncomeCard({
         accessibilityLabel={`Monthly retirement income by age, against today’s take-home of ${formatDollars(takeHome)}`}
         selectionText={`${caption}, ${formatDollars(selected.total)}`}
         formatValue={formatAxisDollars}
+        axisTitle="Age"
         tones={parts.map(({ tone }) => tone)}
         columns={incomeByAge.map((income) => ({
           label: String(income.age),

@@ -38,7 +38,7 @@ import {
 const TITLE = 'Annuity';
 
 function formatService({ years, months, days }: ServiceLength): string {
-  return `${years} y ${months} m ${days} d`;
+  return `${years} yr ${months} mo ${formatCount(days, 'day')}`;
 }
 
 function listAnnuityRows(annuity: Annuity, { settings, career }: RetirementOutlook): Arithmetic['rows'] {
@@ -46,7 +46,7 @@ function listAnnuityRows(annuity: Annuity, { settings, career }: RetirementOutlo
   return [
     { label: 'Service', value: formatService(annuity.service) },
     { label: 'Sick leave credit', value: formatService(annuity.sickLeaveCredit) },
-    { label: 'Whole months count', value: formatYearsAndMonths(annuity.creditedService) },
+    { label: 'Total counted', value: formatYearsAndMonths(annuity.creditedService) },
     createMoneyRow('High-3 salary', annuity.high3),
     ...annuity.tiers.map(({ multiplier, serviceYears, amount }) =>
       createMoneyRow(`× ${formatRate(multiplier)} × ${formatNumber(serviceYears, 4)} years`, amount),

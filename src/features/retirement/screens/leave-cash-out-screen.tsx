@@ -50,7 +50,7 @@ export function LeaveCashOutScreen() {
           <EmptyState
             icon="wallet-outline"
             title="What is your leave worth?"
-            message={`Each unused hour of annual leave pays ${formatMoney(hourlyRate)} when you leave. Enter your hours below.`}
+            message={`Each unused hour of annual leave pays ${formatMoney(hourlyRate)}. Enter your hours below.`}
           />
         </HeroCard>
       )}

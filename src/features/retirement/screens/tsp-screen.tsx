@@ -51,7 +51,7 @@ function ExtraPercentNotice({
         tone="success"
         icon="trending-up"
         title={`One more percent adds ${formatDollars(extraPercent.balanceIncrease)}`}
-        message={`It’s ${formatMoney(extraPercent.costPerPaycheck)} a paycheck today, before any tax saving.`}
+        message={`It costs ${formatMoney(extraPercent.costPerPaycheck)} a paycheck today, before any tax saving.`}
       />
     )
   );

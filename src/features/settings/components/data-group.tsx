@@ -37,7 +37,7 @@ export function DataGroup() {
         <ListRow
           icon="share-outline"
           title="Export a backup"
-          subtitle="One file, for a new phone. Keep it private."
+          subtitle="For a new phone. Keep it private."
           onPress={exportBackup}
         />
         <ListRow

@@ -32,7 +32,7 @@ export function PlanRow() {
       subtitle={
         status === 'lapsed'
           ? 'Your entries are kept. Renew to use them.'
-          : 'See what Premium adds, or restore a purchase.'
+          : 'See Premium or restore a purchase'
       }
       onPress={() => navigation.navigate('Paywall')}
     />

@@ -52,7 +52,7 @@ export function SettingsScreen() {
           icon="wallet-outline"
           tone="success"
           title="Deductions and W-4"
-          subtitle="TSP, insurance, and federal, state and local tax"
+          subtitle="TSP, insurance and taxes"
           onPress={() => navigation.navigate('Deductions')}
         />
         <PlanRow />
@@ -82,7 +82,7 @@ export function SettingsScreen() {
       <ListGroup>
         <SwitchRow
           title="Hide amounts in the widget"
-          subtitle="Add the widget from your phone’s Home Screen."
+          subtitle="Add the widget on your Home Screen."
           isOn={hidesWidgetAmounts}
           onChange={(isOn) => updatePreferences({ hidesWidgetAmounts: isOn })}
         />

@@ -21,7 +21,7 @@ export function ImportNotice({
 }) {
   const isKnownLayout = layout !== 'unknown';
   const sentences = [
-    isKnownLayout ? 'Look them over, then compare.' : 'The layout is unfamiliar, so check each amount.',
+    isKnownLayout ? 'Check each amount, then compare.' : 'The layout is unfamiliar, so check each amount.',
     hasMoreStatements && 'The file has several pay periods, and only the first was read.',
     'The PDF was not kept.',
   ];

@@ -52,8 +52,8 @@ export function PremiumGate({ isTab, children }: { isTab: boolean; children: Rea
 
 const useStyles = createStyles((colors) => ({
   gate: { flex: 1, backgroundColor: colors.background },
-  inertContent: { opacity: 0.35, pointerEvents: 'none' },
-  overlay: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: spacing.xl },
+  inertContent: { opacity: 0.25, pointerEvents: 'none' },
+  overlay: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: spacing.lg },
   card: {
     width: '100%',
     maxWidth: 400,

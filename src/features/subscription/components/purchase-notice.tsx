@@ -27,8 +27,7 @@ const NOTICES: Partial<Record<PurchaseStatus, ComponentProps<typeof Notice>>> = 
   },
   nothing_to_restore: {
     title: 'Nothing to restore',
-    message:
-      'This store account has no active subscription. Check that you’re signed in with the one you used.',
+    message: 'This store account has no active subscription. Sign in with the one you subscribed with.',
     tone: 'neutral',
   },
 };

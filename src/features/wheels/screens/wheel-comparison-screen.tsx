@@ -53,7 +53,7 @@ const ASSUMPTIONS = [
 function describeCommonDaysOff(patterns: readonly Pattern[], today: CivilDate): string {
   if (patterns.length < 2) return 'Compare two or more wheels to see the days off they share.';
   const dates = listCommonDaysOff(patterns, today);
-  if (!dates[0]) return 'No days off in common. Try comparing fewer wheels.';
+  if (!dates[0]) return 'No days off in common. Try fewer wheels.';
   return `${formatCount(dates.length, 'day')} off together, in green. Next: ${formatWeekdayDate(dates[0])}.`;
 }
 
@@ -135,7 +135,11 @@ export function WheelComparisonScreen() {
         </WheelTable>
         <Row gap={0}>
           <Column fill>
-            <Footnote>{describeCommonDaysOff(patterns, today)}</Footnote>
+            <Footnote>
+              {view === 'days'
+                ? describeCommonDaysOff(patterns, today)
+                : 'The most time off and premium pay are in green.'}
+            </Footnote>
           </Column>
           <IconButton
             icon="help-circle-outline"

@@ -122,23 +122,27 @@ export function WheelsScreen() {
               icon="calendar-outline"
               tone="success"
               title="Show on my calendar"
+              hasChevron={false}
               onPress={createMenuHandler(showOnCalendar)}
             />
           )}
           <ListRow
             icon="create-outline"
             title="Edit"
+            hasChevron={false}
             onPress={createMenuHandler(({ id }) => navigation.navigate('WheelEditor', { wheelId: id }))}
           />
           <ListRow
             icon="copy-outline"
             title="Duplicate for another crew"
+            hasChevron={false}
             onPress={createMenuHandler(({ id }) => addWheel(id))}
           />
           <ListRow
             icon="trash-outline"
             tone="danger"
             title="Delete"
+            hasChevron={false}
             onPress={createMenuHandler(setWheelToDelete)}
           />
         </ListGroup>
