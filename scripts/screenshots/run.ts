@@ -18,7 +18,7 @@ const { values: options, positionals } = parseArgs({
 /** Writes the scene in both colour schemes and returns its errors. */
 async function captureScene(preview: Preview, scene: Scene): Promise<string[]> {
   const viewport = {
-    width: Number(options.width ?? PHONE_VIEWPORT.width),
+    width: Number(options.width ?? scene.width ?? PHONE_VIEWPORT.width),
     height: scene.height ?? PHONE_VIEWPORT.height,
   };
   const { page, errors } = await preview.createPage(scene, {

@@ -8,6 +8,8 @@ import type { PageOptions } from '../preview/preview';
 export interface Scene extends PageOptions {
   /** `<screen>-<state>` */
   name: string;
+  /** Defaults to a phone's width. The --width option overrides it. */
+  width?: number;
   /** A taller viewport, which shows a long screen whole. */
   height?: number;
   /** Drives the app from the opened screen to the state. */
