@@ -29,7 +29,7 @@ export function ExportResult({ result, totalCount }: { result: CalendarExportRes
           isAnnounced
           tone="warning"
           title="GradeStep can’t use your calendar"
-          message="Allow full access to Calendars in Settings. GradeStep changes only its own events."
+          message="In Settings, allow full access to Calendars. GradeStep changes only its own events."
           action={{ label: 'Open Settings', onPress: () => void openSystemSettings() }}
         />
       );
