@@ -64,7 +64,7 @@ export function LocalitySearch({
     <>
       <SearchField
         accessibilityLabel="Town, base, county or ZIP code"
-        placeholder="Town, base, county or ZIP code"
+        placeholder="Town, base, county or ZIP"
         value={query}
         onChangeText={(text) => {
           setIsBrowsing(false);
