@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 
-import { dollarsToCents } from '@/domain/money/cents';
+import { toCents } from '@/domain/money/cents';
 import type { BillingService, Entitlement, Plan } from '@/services/billing';
 import type { Clock } from '@/services/clock';
 
@@ -63,8 +63,8 @@ export function createFakeBillingService(settings: DevSettingsStore, clock: Cloc
     async getProducts() {
       await waitForStore();
       return [
-        { plan: 'monthly', price: dollarsToCents(2.99), trialDays: getTrialDays('monthly') },
-        { plan: 'annual', price: dollarsToCents(19.99), trialDays: getTrialDays('annual') },
+        { plan: 'monthly', price: toCents(2.99), trialDays: getTrialDays('monthly') },
+        { plan: 'annual', price: toCents(19.99), trialDays: getTrialDays('annual') },
       ];
     },
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { Icon, Sheet, Touchable } from '@/components/ui';
+import { Button, Icon, Sheet, Touchable } from '@/components/ui';
 import { createStyles } from '@/theme';
 
 import type { DevSettingsStore } from '../dev-settings';
@@ -12,6 +12,8 @@ export function DevMenu({ settings, fakes }: { settings: DevSettingsStore; fakes
   const styles = useStyles();
   const isButtonHidden = useStore(settings, (state) => state.isMenuButtonHidden);
   const [isOpen, setIsOpen] = useState(false);
+  const [shouldThrow, setShouldThrow] = useState(false);
+  if (shouldThrow) throw new Error('Render error requested by the dev menu');
   if (isButtonHidden) return null;
   return (
     <>
@@ -25,6 +27,7 @@ export function DevMenu({ settings, fakes }: { settings: DevSettingsStore; fakes
       </Touchable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Dev menu">
         <DevMenuContent settings={settings} fakes={fakes} onClose={() => setIsOpen(false)} />
+        <Button variant="danger" label="Show the error screen" onPress={() => setShouldThrow(true)} />
       </Sheet>
     </>
   );

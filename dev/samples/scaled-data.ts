@@ -1,6 +1,6 @@
 // Data sets for the screen benchmark.
 import { addDays } from '@/domain/dates/civil-date';
-import { MAX_WHEEL_COUNT } from '@/domain/schedule/wheel';
+import { MAXIMUM_WHEEL_COUNT } from '@/domain/schedule/wheel';
 import { savedPositionsRecord } from '@/store/positions';
 import { marksRecord } from '@/store/schedule/schedule';
 import { statementsRecord } from '@/store/statements/statements';
@@ -41,7 +41,7 @@ export function createScaledEntries(scale: 1 | 10): StorageEntry[] {
     createEntry(savedPositionsRecord, positions),
     createEntry(marksRecord, marks),
     createEntry(fitnessRecord, { weeklyAllowanceMinutes: null, entries: workouts }),
-    ...createWheelEntries(scale === 1 ? 4 : MAX_WHEEL_COUNT),
+    ...createWheelEntries(scale === 1 ? 4 : MAXIMUM_WHEEL_COUNT),
     createEntry(statementsRecord, createSampleHistory(26 * scale)),
     LEAVE_ENTRY,
   ];

@@ -41,7 +41,7 @@ async function captureScene(preview: Preview, scene: Scene): Promise<string[]> {
     if (options.axe) errors.push(...(await listSeriousViolations(page)));
   }
   await page.context().close();
-  return errors;
+  return errors.filter((error) => !scene.expectedError || !error.includes(scene.expectedError));
 }
 
 async function captureScenes() {

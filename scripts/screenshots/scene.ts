@@ -12,6 +12,8 @@ export interface Scene extends PageOptions {
   width?: number;
   /** A taller viewport, which shows a long screen whole. */
   height?: number;
+  /** A console error that the scene causes on purpose. */
+  expectedError?: string;
   /** Drives the app from the opened screen to the state. */
   prepare?(page: Page): Promise<unknown>;
 }

@@ -9,19 +9,19 @@ function getRowName(row: unknown, index: number): string {
   return String(identityKey ? fields[identityKey] : index);
 }
 
-function flatten(value: unknown, path: string, leaves: Map<string, unknown>): Map<string, unknown> {
+function collectLeaves(value: unknown, path: string, leaves: Map<string, unknown>): Map<string, unknown> {
   if (value === null || typeof value !== 'object') return leaves.set(path, value);
   const entries = Array.isArray(value)
     ? value.map((row, index) => [getRowName(row, index), row] as const)
     : Object.entries(value);
-  for (const [key, child] of entries) flatten(child, path ? `${path}.${key}` : key, leaves);
+  for (const [key, child] of entries) collectLeaves(child, path ? `${path}.${key}` : key, leaves);
   return leaves;
 }
 
 /** One line for each top-level section that differs, followed by its first changed values. */
 export function describeChanges(previousTables: unknown, tables: unknown): string[] {
-  const previousLeaves = flatten(previousTables, '', new Map());
-  const leaves = flatten(tables, '', new Map());
+  const previousLeaves = collectLeaves(previousTables, '', new Map());
+  const leaves = collectLeaves(tables, '', new Map());
   const changesBySection = new Map<string, string[]>();
   for (const path of new Set([...leaves.keys(), ...previousLeaves.keys()])) {
     if (leaves.get(path) === previousLeaves.get(path)) continue;

@@ -42,7 +42,7 @@ function serializeTables(changes = {}) {
   return JSON.stringify({ ...bundledTables, version: NEWER_VERSION, ...changes });
 }
 
-async function listen(httpServer) {
+async function startServer(httpServer) {
   server = httpServer.listen(0, '127.0.0.1');
   await once(server, 'listening');
   return `http://127.0.0.1:${server.address().port}`;
@@ -50,7 +50,7 @@ async function listen(httpServer) {
 
 function startRealServer(text) {
   writeFileSync(path.join(tablesDirectory, 'latest.json'), text);
-  return listen(createTableServer(tablesDirectory));
+  return startServer(createTableServer(tablesDirectory));
 }
 
 function runCheck(address, timeoutMilliseconds) {
@@ -175,14 +175,14 @@ describe('with a faulty server', () => {
       sendTables({ localities: bundledTables.localities.filter(({ code }) => code !== 'RUS') }),
     ],
   ])('%s fails as %s and keeps the previous tables', async (_, expectedReason, respond) => {
-    const address = await listen(createServer((_request, response) => respond(response)));
+    const address = await startServer(createServer((_request, response) => respond(response)));
     expect(await runCheck(address)).toEqual({ status: 'failed', reason: expectedReason });
     expect(getTables()).toBe(bundledTables);
     expect(storageEntries.size).toBe(0);
   });
 
   test('a request that hangs times out', async () => {
-    expect(await runCheck(await listen(createServer(() => {})), 100)).toEqual({
+    expect(await runCheck(await startServer(createServer(() => {})), 100)).toEqual({
       status: 'failed',
       reason: 'timeout',
     });

@@ -4,7 +4,7 @@ import {
   calculateAmountToReachLimit,
   getTspAnnualLimit,
 } from '@/domain/benefits/tsp';
-import { centsToDollars, dollarsToCents } from '@/domain/money/cents';
+import { toDollars, toCents } from '@/domain/money/cents';
 import { getFederalRules } from '@/domain/tables/selectors';
 import { bundledTables } from '@/store/tables/bundled-tables';
 
@@ -15,11 +15,11 @@ const rules = getFederalRules(bundledTables, bundledTables.year);
 testPublishedCases('federal/benefits.json', {
   // On pay of $100, dollars equal percentages.
   tsp_agency_contribution: (input: { employee_percent: number }) => {
-    const contribution = dollarsToCents(input.employee_percent);
-    const { automatic, match } = calculateAgencyContributions(rules.tsp, dollarsToCents(100), contribution);
+    const contribution = toCents(input.employee_percent);
+    const { automatic, match } = calculateAgencyContributions(rules.tsp, toCents(100), contribution);
     return {
-      automatic_percent: centsToDollars(automatic),
-      match_percent: centsToDollars(match),
+      automatic_percent: toDollars(automatic),
+      match_percent: toDollars(match),
       total_percent: (contribution + automatic + match) / 100,
     };
   },
@@ -27,10 +27,10 @@ testPublishedCases('federal/benefits.json', {
     input: Record<'tax_year' | 'year_to_date_contributions' | 'remaining_pay_dates', number>,
   ) => {
     const getAmountAtAge = (age: number) =>
-      centsToDollars(
+      toDollars(
         calculateAmountToReachLimit(
           getTspAnnualLimit(getFederalRules(bundledTables, input.tax_year).tsp, age),
-          dollarsToCents(input.year_to_date_contributions),
+          toCents(input.year_to_date_contributions),
           input.remaining_pay_dates,
         ),
       );
@@ -41,17 +41,15 @@ testPublishedCases('federal/benefits.json', {
     };
   },
   fegli_basic_amount: (input: { annual_rate: number }) => ({
-    basic_insurance_amount: centsToDollars(
-      calculateFegliBasic(rules.fegli, dollarsToCents(input.annual_rate)).coverage,
-    ),
+    basic_insurance_amount: toDollars(calculateFegliBasic(rules.fegli, toCents(input.annual_rate)).coverage),
   }),
   fegli_option_b: (input: Record<'annual_rate' | 'multiple' | 'biweekly_rate_per_1000', number>) => {
     const { coverage, premium } = calculateFegliOptionB(
       { ...rules.fegli, optionBBiweeklyPer1000: [{ minimumAge: 0, rate: input.biweekly_rate_per_1000 }] },
       0,
       input.multiple,
-      dollarsToCents(input.annual_rate),
+      toCents(input.annual_rate),
     );
-    return { coverage: centsToDollars(coverage), biweekly_premium: centsToDollars(premium) };
+    return { coverage: toDollars(coverage), biweekly_premium: toDollars(premium) };
   },
 });

@@ -1,6 +1,6 @@
 import { findPromotionStep, getTwoStepRate } from '@/domain/career/promotion';
 import { getWaitingWeeks } from '@/domain/career/step-increase';
-import { centsToDollars, dollarsToCents } from '@/domain/money/cents';
+import { toDollars, toCents } from '@/domain/money/cents';
 import { positionSchema } from '@/domain/pay/position';
 import { calculateRateForBase, listGradeRates, resolvePayScale } from '@/domain/pay/salary';
 import { getFederalRules, getPayTableForYear } from '@/domain/tables/selectors';
@@ -18,10 +18,10 @@ interface PromotionTargetCase {
 
 testPublishedCases('federal/career.json', {
   promotion: (input: { current_step: number; current_grade_rates: number[]; new_grade_rates: number[] }) => {
-    const targetRate = getTwoStepRate(input.current_grade_rates.map(dollarsToCents), input.current_step);
-    const newStep = findPromotionStep(input.new_grade_rates.map(dollarsToCents), targetRate);
+    const targetRate = getTwoStepRate(input.current_grade_rates.map(toCents), input.current_step);
+    const newStep = findPromotionStep(input.new_grade_rates.map(toCents), targetRate);
     return {
-      target_rate: centsToDollars(targetRate),
+      target_rate: toDollars(targetRate),
       new_step: newStep,
       new_rate: input.new_grade_rates[newStep - 1],
     };
@@ -41,9 +41,9 @@ testPublishedCases('federal/career.json', {
       .map((table) => ({ ...table, grades: [{ grade, lastStep: 10, rates }] }));
     const target = calculateRateForBase({ ...scale, specialRateTables }, grade, targetBaseRate);
     return {
-      target_base_rate: centsToDollars(targetBaseRate),
-      target_locality_rate: centsToDollars(target.localityRate),
-      target_rate: centsToDollars(target.payableRate),
+      target_base_rate: toDollars(targetBaseRate),
+      target_locality_rate: toDollars(target.localityRate),
+      target_rate: toDollars(target.payableRate),
     };
   },
 

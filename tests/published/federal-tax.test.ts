@@ -1,4 +1,4 @@
-import { centsToDollars, dollarsToCents, sumCents } from '@/domain/money/cents';
+import { toDollars, toCents, sumCents } from '@/domain/money/cents';
 import { DEFAULT_DEDUCTIONS } from '@/domain/profile/deductions';
 import type { FilingStatus } from '@/domain/tables/common-schemas';
 import { getFederalRules } from '@/domain/tables/selectors';
@@ -37,9 +37,9 @@ function calculateWithholding(
 ) {
   const wages = calculateTaxableWages(
     {
-      gross: dollarsToCents(input.gross_pay),
-      traditionalTsp: dollarsToCents(input.traditional_deferral),
-      pretaxBenefits: dollarsToCents(input.hsa_contribution),
+      gross: toCents(input.gross_pay),
+      traditionalTsp: toCents(input.traditional_deferral),
+      pretaxBenefits: toCents(input.hsa_contribution),
     },
     INCOME_TAX_WAGE_BASE,
   );
@@ -47,12 +47,12 @@ function calculateWithholding(
     ...DEFAULT_DEDUCTIONS.w4,
     filingStatus: input.filing_status,
     hasMultipleJobs: input.step_2_checked,
-    dependentCredits: dollarsToCents(input.step_3_credits),
-    otherIncome: dollarsToCents(input.step_4a_other_income),
-    deductions: dollarsToCents(input.step_4b_deductions),
-    extraWithholding: dollarsToCents(input.step_4c_extra),
+    dependentCredits: toCents(input.step_3_credits),
+    otherIncome: toCents(input.step_4a_other_income),
+    deductions: toCents(input.step_4b_deductions),
+    extraWithholding: toCents(input.step_4c_extra),
   });
-  return { federal_withholding: centsToDollars(withholding.amount) };
+  return { federal_withholding: toDollars(withholding.amount) };
 }
 
 testPublishedCases('federal/withholding.json', {
@@ -61,37 +61,34 @@ testPublishedCases('federal/withholding.json', {
   fica: (input: TaxInput<'fica_wages' | 'year_to_date_fica_wages'>) => {
     const taxes = [calculateSocialSecurityTax, calculateMedicareTax].map(
       (calculateTax) =>
-        calculateTax(
-          getRules(input).fica,
-          dollarsToCents(input.fica_wages),
-          dollarsToCents(input.year_to_date_fica_wages),
-        ).amount,
+        calculateTax(getRules(input).fica, toCents(input.fica_wages), toCents(input.year_to_date_fica_wages))
+          .amount,
     );
-    return { total_fica_tax: centsToDollars(sumCents(taxes)) };
+    return { total_fica_tax: toDollars(sumCents(taxes)) };
   },
 });
 
 testPublishedCases('federal/income_tax.json', {
   annual_income_tax: (input: TaxInput<'taxable_income'>) => ({
-    tax_before_credits: centsToDollars(
-      calculateTaxBeforeCredits(getRules(input), input.filing_status, dollarsToCents(input.taxable_income)),
+    tax_before_credits: toDollars(
+      calculateTaxBeforeCredits(getRules(input), input.filing_status, toCents(input.taxable_income)),
     ),
   }),
   qualified_overtime_deduction: (
     input: TaxInput<'time_and_a_half_overtime_pay' | 'modified_adjusted_gross_income'>,
   ) => {
-    const halfTimePay = dollarsToCents(input.time_and_a_half_overtime_pay / 3);
-    const income = dollarsToCents(input.modified_adjusted_gross_income);
+    const halfTimePay = toCents(input.time_and_a_half_overtime_pay / 3);
+    const income = toCents(input.modified_adjusted_gross_income);
     return {
-      deduction: centsToDollars(
+      deduction: toDollars(
         calculateOvertimeDeduction(getRules(input), input.filing_status, halfTimePay, income),
       ),
     };
   },
   qualified_overtime_phase_out: (input: TaxInput<'modified_adjusted_gross_income'>) => {
-    const income = dollarsToCents(input.modified_adjusted_gross_income);
+    const income = toCents(input.modified_adjusted_gross_income);
     return {
-      reduction: centsToDollars(calculateOvertimePhaseOut(getRules(input), input.filing_status, income)),
+      reduction: toDollars(calculateOvertimePhaseOut(getRules(input), input.filing_status, income)),
     };
   },
 });

@@ -1,4 +1,4 @@
-import { centsToDollars, dollarsToCents } from '@/domain/money/cents';
+import { toDollars, toCents } from '@/domain/money/cents';
 import {
   calculateBiweeklyRate,
   calculateFlsaOvertime,
@@ -63,9 +63,9 @@ testEachCase(
       expect({
         ...row,
         locality_code: salary.locality.code,
-        annual: centsToDollars(salary.annualRate),
-        hourly: centsToDollars(rates.hourlyRate),
-        overtime_hourly: centsToDollars(rates.title5Overtime.rate),
+        annual: toDollars(salary.annualRate),
+        hourly: toDollars(rates.hourlyRate),
+        overtime_hourly: toDollars(rates.title5Overtime.rate),
         is_capped: String(salary.tableRate.isCapped),
       }).toEqual({
         ...row,
@@ -103,20 +103,18 @@ testEachCase(
       });
       const scale = { ...resolvePayScale(payTable, position), specialRateTables: [table] };
       const { payableRate } = calculateTableRate(scale, position.grade, position.step);
-      expect({ ...row, annual: centsToDollars(payableRate) }).toEqual({ ...row, annual: Number(row.annual) });
+      expect({ ...row, annual: toDollars(payableRate) }).toEqual({ ...row, annual: Number(row.annual) });
     }
   },
 );
 
 function calculateRates(input: { annual_rate: number; gs_10_step_1_annual_rate?: number }) {
-  const annualRate = dollarsToCents(input.annual_rate);
-  const thresholdRate = dollarsToCents(input.gs_10_step_1_annual_rate ?? input.annual_rate);
+  const annualRate = toCents(input.annual_rate);
+  const thresholdRate = toCents(input.gs_10_step_1_annual_rate ?? input.annual_rate);
   return {
-    hourly_rate: centsToDollars(calculateHourlyRate(payRules, annualRate)),
-    biweekly_rate: centsToDollars(calculateBiweeklyRate(payRules, annualRate)),
-    title_5_overtime_rate: centsToDollars(
-      calculateTitle5OvertimeRate(payRules, annualRate, thresholdRate).rate,
-    ),
+    hourly_rate: toDollars(calculateHourlyRate(payRules, annualRate)),
+    biweekly_rate: toDollars(calculateBiweeklyRate(payRules, annualRate)),
+    title_5_overtime_rate: toDollars(calculateTitle5OvertimeRate(payRules, annualRate, thresholdRate).rate),
   };
 }
 
@@ -124,21 +122,19 @@ testPublishedCases('federal/pay_rates.json', {
   hourly_and_overtime_rate: calculateRates,
   biweekly_rate: calculateRates,
   biweekly_premium_pay_cap: (input: { governing_annual_rate: number }) => ({
-    biweekly_cap: centsToDollars(
-      calculateBiweeklyRate(payRules, dollarsToCents(input.governing_annual_rate)),
-    ),
+    biweekly_cap: toDollars(calculateBiweeklyRate(payRules, toCents(input.governing_annual_rate))),
   }),
   flsa_workweek: (
     input: Record<'hourly_rate' | 'total_hours' | 'overtime_hours' | 'other_includable_pay', number>,
   ) => {
-    const hourlyRate = dollarsToCents(input.hourly_rate);
-    const otherPay = dollarsToCents(input.other_includable_pay);
+    const hourlyRate = toCents(input.hourly_rate);
+    const otherPay = toCents(input.other_includable_pay);
     const basicHours = input.total_hours - input.overtime_hours;
     const overtime = calculateFlsaOvertime(hourlyRate, basicHours, input.overtime_hours, otherPay);
     return {
-      total_remuneration: centsToDollars(overtime.totalRemuneration),
-      regular_rate: centsToDollars(overtime.regularRate),
-      half_time_rate: centsToDollars(overtime.halfTimeRate),
+      total_remuneration: toDollars(overtime.totalRemuneration),
+      regular_rate: toDollars(overtime.regularRate),
+      half_time_rate: toDollars(overtime.halfTimeRate),
       total_weekly_pay: (hourlyRate * basicHours + otherPay + overtime.amount) / 100,
     };
   },

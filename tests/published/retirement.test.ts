@@ -1,4 +1,4 @@
-import { centsToDollars, dollarsToCents, subtractCents } from '@/domain/money/cents';
+import { toDollars, toCents, subtractCents } from '@/domain/money/cents';
 import { calculateBasicAnnuity, calculateSupplement } from '@/domain/retirement/annuity-formula';
 import { getColaPercent } from '@/domain/retirement/cola';
 import { getMinimumRetirementAge } from '@/domain/retirement/eligibility';
@@ -38,7 +38,7 @@ function calculateAnnualAnnuity(input: AnnuityCase) {
   const service = addServiceLengths({ years: 0, months, days: 0 }, getCredit(input.sick_leave_hours));
   return calculateBasicAnnuity(
     {
-      high3: dollarsToCents(input.high_3),
+      high3: toCents(input.high_3),
       ageAtSeparation: input.age_years,
       serviceYears: toServiceYears(service),
       isSpecialCategory: input.special_category ?? false,
@@ -50,10 +50,10 @@ function calculateAnnualAnnuity(input: AnnuityCase) {
 testPublishedCases('federal/retirement.json', {
   sick_leave_credit: (input: { sick_leave_hours: number }) => ({ ...getCredit(input.sick_leave_hours) }),
 
-  annual_annuity: (input: AnnuityCase) => ({ annual_annuity: centsToDollars(calculateAnnualAnnuity(input)) }),
+  annual_annuity: (input: AnnuityCase) => ({ annual_annuity: toDollars(calculateAnnualAnnuity(input)) }),
 
   annuity_fraction: (input: Omit<AnnuityCase, 'high_3'>) => ({
-    fraction_of_high_3: centsToDollars(calculateAnnualAnnuity({ ...input, high_3: 100_000 })) / 100_000,
+    fraction_of_high_3: toDollars(calculateAnnualAnnuity({ ...input, high_3: 100_000 })) / 100_000,
   }),
 
   sick_leave_annuity_increase: (input: AnnuityCase) => {
@@ -61,13 +61,13 @@ testPublishedCases('federal/retirement.json', {
     const annuityWithoutCredit = calculateAnnualAnnuity({ ...input, sick_leave_hours: 0 });
     return {
       added_months: credit.years * 12 + credit.months,
-      annual_increase: centsToDollars(subtractCents(calculateAnnualAnnuity(input), annuityWithoutCredit)),
+      annual_increase: toDollars(subtractCents(calculateAnnualAnnuity(input), annuityWithoutCredit)),
     };
   },
 
   annuity_supplement: (input: { age_62_monthly_benefit: number; fers_service_years: number }) => ({
-    monthly_supplement: centsToDollars(
-      calculateSupplement(dollarsToCents(input.age_62_monthly_benefit), input.fers_service_years, rules)
+    monthly_supplement: toDollars(
+      calculateSupplement(toCents(input.age_62_monthly_benefit), input.fers_service_years, rules)
         .monthlyAmount,
     ),
   }),
@@ -81,29 +81,29 @@ testPublishedCases('federal/retirement.json', {
   vsip: (input: Age & { annual_rate: number; service_years: number }) => {
     const incentive = calculateSeparationIncentive(
       {
-        annualRate: dollarsToCents(input.annual_rate),
+        annualRate: toCents(input.annual_rate),
         ageMonths: getAgeMonths(input),
         serviceMonths: Math.round(input.service_years * 12),
-        agencyAmount: dollarsToCents(rules.retirement.vsipMaximum),
+        agencyAmount: toCents(rules.retirement.vsipMaximum),
       },
       rules,
     );
     return {
-      basic_allowance: centsToDollars(incentive.basicAllowance),
-      age_adjustment: centsToDollars(incentive.ageAdjustment),
-      vsip: centsToDollars(incentive.amount),
+      basic_allowance: toDollars(incentive.basicAllowance),
+      age_adjustment: toDollars(incentive.ageAdjustment),
+      vsip: toDollars(incentive.amount),
     };
   },
 
   severance_age_factor: (input: Age) => ({ age_factor: getSeveranceAgeFactor(getAgeMonths(input)) }),
 
   lump_sum_leave: (input: { annual_leave_hours: number; hourly_rate: number }) => {
-    const rates = [{ startDate: '2026-07-01', hourlyRate: dollarsToCents(input.hourly_rate) }];
+    const rates = [{ startDate: '2026-07-01', hourlyRate: toCents(input.hourly_rate) }];
     const { grossAmount } = calculateLumpSum(
       input.annual_leave_hours,
       createPattern(DEFAULT_SCHEDULE, []),
       rates,
     );
-    return { gross_payment: centsToDollars(grossAmount) };
+    return { gross_payment: toDollars(grossAmount) };
   },
 });

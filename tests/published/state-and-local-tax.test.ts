@@ -1,4 +1,4 @@
-import { centsToDollars, dollarsToCents, sumCents, ZERO_CENTS } from '@/domain/money/cents';
+import { toDollars, toCents, sumCents, ZERO_CENTS } from '@/domain/money/cents';
 import { filingStatusSchema, type FilingStatus } from '@/domain/tables/common-schemas';
 import { getStateTaxRules } from '@/domain/tables/selectors';
 import { calculateLocalTaxes } from '@/domain/tax/local-tax';
@@ -30,9 +30,9 @@ interface StateInput {
 
 function getWages(input: Omit<StateInput, 'state'>) {
   return {
-    gross: dollarsToCents(input.gross_wages),
-    traditionalTsp: dollarsToCents(input.traditional_tsp ?? 0),
-    pretaxBenefits: dollarsToCents(input.pretax_fehb ?? 0),
+    gross: toCents(input.gross_wages),
+    traditionalTsp: toCents(input.traditional_tsp ?? 0),
+    pretaxBenefits: toCents(input.pretax_fehb ?? 0),
   };
 }
 
@@ -48,9 +48,9 @@ function calculateStateTax(kind: 'withholding' | 'annualTax', input: StateInput)
       allowanceCount: input.allowance_count ?? 0,
       additionalAllowanceCount: input.additional_allowance_count ?? 0,
       dependentCount: input.dependent_count ?? 0,
-      federalIncomeTax: dollarsToCents(input.federal_income_tax ?? 0),
-      retirementContributions: dollarsToCents(input.retirement_contributions ?? 0),
-      yearToDateRetirementContributions: dollarsToCents(input.retirement_contributions_ytd ?? 0),
+      federalIncomeTax: toCents(input.federal_income_tax ?? 0),
+      retirementContributions: toCents(input.retirement_contributions ?? 0),
+      yearToDateRetirementContributions: toCents(input.retirement_contributions_ytd ?? 0),
     })
   );
 }
@@ -64,7 +64,7 @@ for (const [kind, relativePath] of [
     readCases<{ id: string; input: StateInput; expected: number; tolerance: number }>(relativePath),
     ({ id }) => id,
     ({ input, expected, tolerance }) => {
-      const tax = centsToDollars(calculateStateTax(kind, input)?.amount ?? ZERO_CENTS);
+      const tax = toDollars(calculateStateTax(kind, input)?.amount ?? ZERO_CENTS);
       expectWithinTolerance(tax + (input.extra_withholding ?? 0), expected, tolerance);
     },
   );
@@ -93,7 +93,7 @@ function calculateLocalTotal(
     getAllowanceCount: () => input.allowance_count ?? 0,
     getStateTax: (state) => calculateStateTax('withholding', { ...input, state }),
   });
-  return centsToDollars(sumCents(taxes.map((tax) => tax.amount)));
+  return toDollars(sumCents(taxes.map((tax) => tax.amount)));
 }
 
 testEachCase(

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { enterText, press, waitForText } from '../../scripts/preview/actions';
 
-export const WORKPLACE_FIELD = 'Town, base, county or ZIP code';
+const WORKPLACE_FIELD = 'Town, base, county or ZIP code';
 
 interface OnboardingAnswers {
   grade: number;
@@ -18,7 +18,7 @@ interface OnboardingAnswers {
 }
 
 /** Opens the search behind `fieldName` and chooses the first result that starts with `query`. */
-export async function chooseSearchResult(page: Page, fieldName: RegExp, query: string): Promise<void> {
+async function chooseSearchResult(page: Page, fieldName: RegExp, query: string): Promise<void> {
   await press(page, fieldName);
   const sheet = page.getByRole('dialog').last();
   await sheet.getByRole('textbox').fill(query);

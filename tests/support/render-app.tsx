@@ -30,12 +30,12 @@ export async function renderApp(seed = {}, serviceOverrides = {}) {
     ...serviceOverrides,
   };
 
-  async function launch() {
+  async function launchApp() {
     render(<App services={services} />);
     await waitFor(() => expect(screen.getAllByRole('button').length).toBeGreaterThan(0));
     await waitForPendingWork();
   }
-  await launch();
+  await launchApp();
 
   return {
     services,
@@ -48,7 +48,7 @@ export async function renderApp(seed = {}, serviceOverrides = {}) {
     async relaunch() {
       await waitForPendingWork();
       screen.unmount();
-      await launch();
+      await launchApp();
     },
   };
 }

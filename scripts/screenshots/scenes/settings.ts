@@ -59,6 +59,12 @@ export const scenes: Scene[] = [
   { name: 'restore-empty', path: 'settings', prepare: (page) => press(page, 'Restore a backup') },
   { name: 'restore-error', path: 'settings', prepare: (page) => chooseBackup(page, 'Not a backup') },
   { name: 'restore-preview', path: 'settings', prepare: (page) => chooseBackup(page, createSampleBackup()) },
+  {
+    name: 'error-boundary',
+    settings: { isMenuButtonHidden: false },
+    expectedError: 'requested by the dev menu',
+    prepare: (page) => press(page, 'Dev menu', 'Show the error screen'),
+  },
   { name: 'storage-notice', entries: [['gradestep:positions', '{']] },
   {
     name: 'storage-problems',

@@ -1,5 +1,5 @@
 import { formatDollars, formatMoney, formatNumber, formatRate } from '@/components/format';
-import { dollarsToCents } from '@/domain/money/cents';
+import { toCents } from '@/domain/money/cents';
 import type { AccountLine, FegliLine, FehbLine, FersLine, TspLine } from '@/domain/paycheck/lines';
 import type { Paycheck } from '@/domain/paycheck/paycheck';
 
@@ -104,7 +104,7 @@ export function explainFegli({ kind, cost, insuredSalary, age }: FegliLine): Ari
     rows: [
       followsSalary && { label: 'Salary', value: formatDollars(insuredSalary) },
       { label: coverageLabels[kind], value: formatDollars(cost.coverage) },
-      createMoneyRow(rateLabel, dollarsToCents(cost.rate)),
+      createMoneyRow(rateLabel, toCents(cost.rate)),
       createResultRow(`× ${formatNumber(cost.unitCount)}`, cost.premium),
     ],
     notes: [

@@ -10,7 +10,6 @@ export {
   LINE_KIND_LABELS,
   RETIREMENT_PLAN_LABELS,
   getLineLabel,
-  getLineNote,
 } from './line-labels';
 export { LineRow } from './line-row';
 export { ShortfallNotice } from './shortfall-notice';

@@ -1,6 +1,6 @@
 import { formatAmount, formatMoney, formatNumber } from '@/components/format';
 import { parseNumber } from '@/domain/input/parse-number';
-import { centsToDollars, dollarsToCents, type Cents } from '@/domain/money/cents';
+import { toDollars, toCents, type Cents } from '@/domain/money/cents';
 
 import { Text } from './text';
 import { TextField, type FieldProps } from './text-field';
@@ -91,8 +91,8 @@ export function NumberField(props: NumericFieldProps<number>) {
 
 const MONEY_FORMAT: NumberFormat = {
   prefix: '$',
-  formatValue: (dollars) => formatAmount(dollarsToCents(dollars)).replace(/\.00$/, ''),
-  formatLimit: (dollars) => formatMoney(dollarsToCents(dollars)).replace(/\.00$/, ''),
+  formatValue: (dollars) => formatAmount(toCents(dollars)).replace(/\.00$/, ''),
+  formatLimit: (dollars) => formatMoney(toCents(dollars)).replace(/\.00$/, ''),
 };
 
 export function MoneyField({
@@ -104,18 +104,18 @@ export function MoneyField({
   ...props
 }: NumericFieldProps<Cents>) {
   function validateDollars(dollars: number) {
-    const cents = dollarsToCents(dollars);
-    return centsToDollars(cents) === dollars ? validate?.(cents) : 'Use at most two decimal places.';
+    const cents = toCents(dollars);
+    return toDollars(cents) === dollars ? validate?.(cents) : 'Use at most two decimal places.';
   }
 
   return (
     <NumericField
       {...props}
       numberFormat={MONEY_FORMAT}
-      value={centsToDollars(value)}
-      onChange={(dollars) => onChange(dollarsToCents(dollars))}
-      minimum={minimum && centsToDollars(minimum)}
-      maximum={centsToDollars(maximum)}
+      value={toDollars(value)}
+      onChange={(dollars) => onChange(toCents(dollars))}
+      minimum={minimum && toDollars(minimum)}
+      maximum={toDollars(maximum)}
       validate={validateDollars}
     />
   );

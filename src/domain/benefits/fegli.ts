@@ -1,5 +1,5 @@
 import { countFullYearsBetween, type CivilDate } from '../dates/civil-date';
-import { dollarsToCents, roundCents, type Cents } from '../money/cents';
+import { toCents, roundCents, type Cents } from '../money/cents';
 import type { AgeBands, FederalRules } from '../tables/federal-rules-schema';
 import { selectRow } from '../tables/selectors';
 
@@ -38,22 +38,22 @@ function calculateOptionCost(bands: AgeBands, age: number, unitCount: number, co
     rate,
     unitCount,
     bandMinimumAge: minimumAge,
-    premium: dollarsToCents(rate * unitCount),
+    premium: toCents(rate * unitCount),
   };
 }
 
 export function calculateFegliBasic(rules: FegliRules, annualRate: Cents): FegliCost {
   const coverage = Math.max(
-    dollarsToCents(rules.basicMinimumAmount),
-    roundUpToThousands(annualRate) + dollarsToCents(rules.basicAddition),
+    toCents(rules.basicMinimumAmount),
+    roundUpToThousands(annualRate) + toCents(rules.basicAddition),
   ) as Cents;
   const rate = rules.basicBiweeklyPer1000;
   const unitCount = coverage / THOUSAND_DOLLARS;
-  return { coverage, rate, unitCount, bandMinimumAge: undefined, premium: dollarsToCents(rate * unitCount) };
+  return { coverage, rate, unitCount, bandMinimumAge: undefined, premium: toCents(rate * unitCount) };
 }
 
 export function calculateFegliOptionA(rules: FegliRules, age: number): FegliCost {
-  return calculateOptionCost(rules.optionABiweekly, age, 1, dollarsToCents(rules.optionACoverage));
+  return calculateOptionCost(rules.optionABiweekly, age, 1, toCents(rules.optionACoverage));
 }
 
 export function calculateFegliOptionB(
@@ -67,8 +67,8 @@ export function calculateFegliOptionB(
 }
 
 export function calculateFegliOptionC(rules: FegliRules, age: number, multiple: number): FegliCost {
-  const coverage = multiple * dollarsToCents(rules.optionCSpouseCoveragePerMultiple);
+  const coverage = multiple * toCents(rules.optionCSpouseCoveragePerMultiple);
   const cost = calculateOptionCost(rules.optionCBiweeklyPerMultiple, age, multiple, coverage);
-  cost.childCoverage = dollarsToCents(multiple * rules.optionCChildCoveragePerMultiple);
+  cost.childCoverage = toCents(multiple * rules.optionCChildCoveragePerMultiple);
   return cost;
 }

@@ -1,4 +1,4 @@
-import { dollarsToCents, type Cents } from '../money/cents';
+import { toCents, type Cents } from '../money/cents';
 import type { FehbPlan } from '../tables/federal-rules-schema';
 import { memoizeByIdentity } from '../tables/memoize';
 import { getFehbPlans, selectRow } from '../tables/selectors';
@@ -21,7 +21,7 @@ const indexEnrollments = memoizeByIdentity((fehbYears: Tables['fehbYears']) => {
   for (const { year, plans } of fehbYears) {
     for (const plan of plans) {
       for (const type of FEHB_ENROLLMENT_TYPES) {
-        const enrollment = { plan, type, year, premium: dollarsToCents(plan[type].biweeklyPremium) };
+        const enrollment = { plan, type, year, premium: toCents(plan[type].biweeklyPremium) };
         const earlierEnrollments = enrollmentsByCode.get(plan[type].code);
         if (earlierEnrollments) earlierEnrollments.push(enrollment);
         else enrollmentsByCode.set(plan[type].code, [enrollment]);

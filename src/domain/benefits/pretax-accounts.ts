@@ -1,4 +1,4 @@
-import { dollarsToCents, type Cents } from '../money/cents';
+import { toCents, type Cents } from '../money/cents';
 import type { Deductions } from '../profile/deductions';
 import type { FederalRules } from '../tables/federal-rules-schema';
 
@@ -12,7 +12,7 @@ export function getAccountLimit(
   hsaCoverage: Deductions['hsaCoverage'],
   ageAtYearEnd: number,
 ): Cents {
-  if (account !== 'hsa') return dollarsToCents(limits[account]);
+  if (account !== 'hsa') return toCents(limits[account]);
   const catchUp = ageAtYearEnd >= HSA_CATCH_UP_AGE ? limits.hsaCatchUpAge55 : 0;
-  return dollarsToCents((hsaCoverage === 'family' ? limits.hsaFamily : limits.hsaSelfOnly) + catchUp);
+  return toCents((hsaCoverage === 'family' ? limits.hsaFamily : limits.hsaSelfOnly) + catchUp);
 }

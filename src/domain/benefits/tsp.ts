@@ -1,5 +1,5 @@
 import { getYear, type CivilDate } from '../dates/civil-date';
-import { dollarsToCents, roundCents, roundHalfUp, type Cents } from '../money/cents';
+import { toCents, roundCents, roundHalfUp, type Cents } from '../money/cents';
 import type { TspElection } from '../profile/deductions';
 import type { FederalRules } from '../tables/federal-rules-schema';
 
@@ -15,11 +15,11 @@ export function getAgeAtYearEnd(birthDate: CivilDate | undefined, year: number):
 
 /** The limit on traditional and Roth contributions together, catch-up included (26 U.S.C. 402(g), 414(v)). */
 export function getTspAnnualLimit(rules: TspRules, ageAtYearEnd: number): Cents {
-  if (ageAtYearEnd < CATCH_UP_AGE) return dollarsToCents(rules.electiveDeferralLimit);
+  if (ageAtYearEnd < CATCH_UP_AGE) return toCents(rules.electiveDeferralLimit);
   const hasHigherCatchUp =
     ageAtYearEnd >= HIGHER_CATCH_UP_AGES.first && ageAtYearEnd <= HIGHER_CATCH_UP_AGES.last;
   const catchUpLimit = hasHigherCatchUp ? rules.catchUpLimitAge60To63 : rules.catchUpLimitAge50;
-  return dollarsToCents(rules.electiveDeferralLimit + catchUpLimit);
+  return toCents(rules.electiveDeferralLimit + catchUpLimit);
 }
 
 export interface AgencyContributions {
@@ -50,7 +50,7 @@ export function calculateAmountToReachLimit(
   remainingPayDateCount: number,
 ): Cents {
   const remainingLimit = Math.max(0, annualLimit - yearToDateContributions);
-  return dollarsToCents(Math.ceil(remainingLimit / remainingPayDateCount / 100));
+  return toCents(Math.ceil(remainingLimit / remainingPayDateCount / 100));
 }
 
 export interface TspAmounts {
@@ -93,7 +93,7 @@ export function calculateTspContributions(
   const allowedRoth = Math.min(elected.roth, remainingLimit - allowedTraditional);
 
   const remainingTraditionalLimit = isRothCatchUpRequired
-    ? Math.max(0, dollarsToCents(rules.electiveDeferralLimit) - yearToDate.traditional)
+    ? Math.max(0, toCents(rules.electiveDeferralLimit) - yearToDate.traditional)
     : remainingLimit;
   const rothCatchUp = Math.max(0, allowedTraditional - remainingTraditionalLimit) as Cents;
   return {
@@ -118,7 +118,7 @@ export function changeElectionMode(
   const { traditional, roth } = getElectedAmounts(election, basicPay);
   if (mode === 'amount') {
     // Rounding up keeps the full match.
-    const roundUp = (amount: Cents) => dollarsToCents(Math.ceil(amount / 100));
+    const roundUp = (amount: Cents) => toCents(Math.ceil(amount / 100));
     return { ...election, mode, traditionalAmount: roundUp(traditional), rothAmount: roundUp(roth) };
   }
   const traditionalPercent = Math.min(100, roundHalfUp((100 * traditional) / basicPay));

@@ -1,5 +1,5 @@
 import { createPayInputs } from '../../../tests/support/pay-inputs';
-import { dollarsToCents } from '../money/cents';
+import { toCents } from '../money/cents';
 import { DEFAULT_COMPARISON_SETTINGS } from './comparison-settings';
 import { comparePay } from './difference';
 import { comparePrivateSector } from './private-sector';
@@ -61,7 +61,7 @@ describe('comparePrivateSector', () => {
       leaveValue: 9600_00,
       pensionValue: 15_660_00,
       pensionContribution: 4591_00,
-      total: dollarsToCents(104_350 + 5218 + 9600 + 15_660 - 4591),
+      total: toCents(104_350 + 5218 + 9600 + 15_660 - 4591),
     });
   });
 

@@ -76,7 +76,7 @@ export function comparePrivateSector(
   const savingsLimit = getTspAnnualLimit(rules.tsp, getAgeAtYearEnd(profile.birthDate, year));
   const getSavings = (salary: Cents) => roundToWholeDollars(Math.min(salary * savingsRate, savingsLimit));
 
-  function valueTerms(terms: Terms, isPrivateEmployer: boolean): Compensation {
+  function calculateCompensation(terms: Terms, isPrivateEmployer: boolean): Compensation {
     const pay = roundCents(terms.salary + terms.bonus);
     const costs = terms.pensionContribution + terms.healthPremium;
     const pensionValue = roundCents(terms.pensionAccrual * offer.pensionYears);
@@ -113,7 +113,7 @@ export function comparePrivateSector(
   const annualLeaveHours = leaveTier.hoursPerPeriod * (periodCount - 1) + leaveTier.lastPeriodHours;
   const { multiplier, specialCategoryMultiplierFirst20Years } = rules.retirement;
   const hasSpecialMultiplier = profile.isSpecialCategory && serviceYears < MULTIPLIER_SERVICE_YEARS;
-  const federal = valueTerms(
+  const federal = calculateCompensation(
     {
       salary,
       bonus: ZERO_CENTS,
@@ -132,7 +132,7 @@ export function comparePrivateSector(
   const monthlyHealthPremium =
     offer.monthlyHealthPremium ?? roundCents(federal.healthPremium / MONTHS_PER_YEAR);
   const valueOffer = (privateSalary: Cents) =>
-    valueTerms(
+    calculateCompensation(
       {
         salary: privateSalary,
         bonus: offer.bonus,

@@ -23,7 +23,7 @@ export interface SteadyPay {
 }
 
 /** `inputs` with no step increase and no change of pay table. */
-function holdPay({ tables, profile, deductions }: PayInputs, today: CivilDate): PayInputs {
+function freezePayInputs({ tables, profile, deductions }: PayInputs, today: CivilDate): PayInputs {
   return {
     tables: { ...tables, ...getPayTable(tables, today), otherPayTables: [] },
     profile: { ...profile, lastStepIncreaseDate: undefined },
@@ -41,7 +41,7 @@ export function calculateSteadyPay(inputs: PayInputs, today: CivilDate): SteadyP
   const year = getYear(paycheck.payday.payDate);
   const paycheckCount = getFederalRules(inputs.tables, year).withholding.payPeriodsPerYear;
   const paydays = listPaydays(year, inputs.profile.payrollProvider).slice(-paycheckCount);
-  const paychecks = calculatePaycheckSequence(holdPay(inputs, today), paydays);
+  const paychecks = calculatePaycheckSequence(freezePayInputs(inputs, today), paydays);
   return {
     paycheck,
     paycheckCount,

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { addDays, civilDateSchema, DAYS_PER_WEEK, getWeekday, type CivilDate } from '../dates/civil-date';
 
-export const MAX_ACTIVITY_LENGTH = 40;
-export const MAX_ENTRY_MINUTES = 720;
-export const MAX_WEEKLY_ALLOWANCE_MINUTES = 2400;
+export const MAXIMUM_ACTIVITY_LENGTH = 40;
+export const MAXIMUM_ENTRY_MINUTES = 720;
+export const MAXIMUM_WEEKLY_ALLOWANCE_MINUTES = 2400;
 
 /** Issue messages are error codes, which the interface maps to text. */
 export const fitnessEntrySchema = z.object({
@@ -13,8 +13,8 @@ export const fitnessEntrySchema = z.object({
   minutes: z
     .int('minutes_out_of_range')
     .min(1, 'minutes_out_of_range')
-    .max(MAX_ENTRY_MINUTES, 'minutes_out_of_range'),
-  activity: z.string().trim().min(1, 'activity_empty').max(MAX_ACTIVITY_LENGTH, 'activity_too_long'),
+    .max(MAXIMUM_ENTRY_MINUTES, 'minutes_out_of_range'),
+  activity: z.string().trim().min(1, 'activity_empty').max(MAXIMUM_ACTIVITY_LENGTH, 'activity_too_long'),
 });
 
 export type FitnessEntry = z.infer<typeof fitnessEntrySchema>;
@@ -22,7 +22,7 @@ export type FitnessEntry = z.infer<typeof fitnessEntrySchema>;
 export const fitnessLogSchema = z.object({
   entries: z.array(fitnessEntrySchema),
   /** Null is the usual allowance from the tables. */
-  weeklyAllowanceMinutes: z.int().min(1).max(MAX_WEEKLY_ALLOWANCE_MINUTES).nullable(),
+  weeklyAllowanceMinutes: z.int().min(1).max(MAXIMUM_WEEKLY_ALLOWANCE_MINUTES).nullable(),
 });
 
 export interface FitnessWeek {

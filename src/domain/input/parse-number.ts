@@ -1,4 +1,4 @@
-import { dollarsToCents, type Cents } from '../money/cents';
+import { toCents, type Cents } from '../money/cents';
 
 /** Digits with optional thousands separators in groups of three, and an optional fraction. */
 const DECIMAL_PATTERN = /^-?(?:(?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+)$/;
@@ -20,5 +20,5 @@ export function parseNumber(text: string): number | null {
 /** Parses a dollar amount by the rules of `parseNumber`. */
 export function parseMoney(text: string): Cents | null {
   const dollars = parseNumber(text);
-  return dollars === null ? null : dollarsToCents(dollars);
+  return dollars === null ? null : toCents(dollars);
 }

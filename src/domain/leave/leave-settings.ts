@@ -4,11 +4,11 @@ import { addDays, civilDateSchema, type CivilDate } from '../dates/civil-date';
 import { getPayPeriodStart } from '../dates/pay-periods';
 
 /** A negative balance is advanced leave. */
-export const MIN_BALANCE_HOURS = -480;
-export const MAX_BALANCE_HOURS = 9999;
+export const MINIMUM_BALANCE_HOURS = -480;
+export const MAXIMUM_BALANCE_HOURS = 9999;
 
 const startingBalanceSchema = z.object({
-  hours: z.number().min(MIN_BALANCE_HOURS).max(MAX_BALANCE_HOURS),
+  hours: z.number().min(MINIMUM_BALANCE_HOURS).max(MAXIMUM_BALANCE_HOURS),
   /** The last day of the last pay period that `hours` includes. */
   periodEndDate: civilDateSchema,
 });
@@ -19,7 +19,7 @@ export const leaveSettingsSchema = z.object({
   /** Selects the accrual tier with this many hours a period; null selects it by length of service. */
   annualHoursPerPeriod: z.number().positive().nullable(),
   /** The carry-over ceiling; null is the standard one. */
-  ceilingHours: z.number().positive().max(MAX_BALANCE_HOURS).nullable(),
+  ceilingHours: z.number().positive().max(MAXIMUM_BALANCE_HOURS).nullable(),
 });
 
 export type LeaveSettings = z.infer<typeof leaveSettingsSchema>;

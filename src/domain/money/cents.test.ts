@@ -1,11 +1,11 @@
-import { dollarsToCents, roundCents, roundToWholeDollars } from './cents';
+import { toCents, roundCents, roundToWholeDollars } from './cents';
 
 test('a half cent rounds up', () => {
   expect(roundCents(3015 * 1.5)).toBe(4523);
 });
 
 test('binary floating-point error does not lower a half cent', () => {
-  expect(dollarsToCents(1.005)).toBe(101);
+  expect(toCents(1.005)).toBe(101);
 });
 
 test('a negative half cent rounds away from zero', () => {

@@ -25,11 +25,11 @@ export function roundToWholeDollars(fractionalCents: number): Cents {
   return (roundHalfUp(fractionalCents / 100) * 100) as Cents;
 }
 
-export function dollarsToCents(dollars: number): Cents {
+export function toCents(dollars: number): Cents {
   return roundCents(dollars * 100);
 }
 
-export function centsToDollars(cents: Cents): number {
+export function toDollars(cents: Cents): number {
   return cents / 100;
 }
 

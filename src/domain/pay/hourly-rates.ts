@@ -1,4 +1,4 @@
-import { dollarsToCents, roundCents, type Cents } from '../money/cents';
+import { toCents, roundCents, type Cents } from '../money/cents';
 import type { FederalRules } from '../tables/federal-rules-schema';
 import { MAXIMUM_GRADE, MAXIMUM_STEP, type PayTable } from '../tables/pay-table-schema';
 import type { Position } from './position';
@@ -90,7 +90,7 @@ export function resolvePremiumRates(
   const threshold = calculateTableRate(scale, rules.overtimeThresholdGrade, rules.overtimeThresholdStep);
   const capAnnualRate = Math.max(
     calculateTableRate(scale, MAXIMUM_GRADE, MAXIMUM_STEP).payableRate,
-    dollarsToCents(payTable.executiveLevelV ?? 0),
+    toCents(payTable.executiveLevelV ?? 0),
   ) as Cents;
   return {
     rules,

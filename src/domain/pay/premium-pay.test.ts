@@ -1,4 +1,4 @@
-import { dollarsToCents } from '@/domain/money/cents';
+import { toCents } from '@/domain/money/cents';
 import { getFederalRules } from '@/domain/tables/selectors';
 import { bundledTables } from '@/store/tables/bundled-tables';
 
@@ -62,13 +62,13 @@ describe('calculatePremiumPay', () => {
   });
 
   test('the annual cap lets one period exceed the biweekly cap', () => {
-    const context = { payDateCount: 26, remainingPayDateCount: 26, yearToDatePay: dollarsToCents(0) };
+    const context = { payDateCount: 26, remainingPayDateCount: 26, yearToDatePay: toCents(0) };
     expect(getPremiumPay({ overtime: 80 }, { premiumCapBasis: 'annual' }, context).forfeitedPay).toBe(0);
   });
 
   test('the annual cap reserves the basic pay of the remaining periods', () => {
     // 26 x 7,372.80 - 183,000 - 2 x 4,080
-    const context = { payDateCount: 26, remainingPayDateCount: 2, yearToDatePay: dollarsToCents(183_000) };
+    const context = { payDateCount: 26, remainingPayDateCount: 2, yearToDatePay: toCents(183_000) };
     expect(getPremiumPay({ overtime: 80 }, { premiumCapBasis: 'annual' }, context).payablePay).toBe(532_80);
   });
 });

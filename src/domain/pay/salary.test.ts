@@ -1,4 +1,4 @@
-import { dollarsToCents } from '@/domain/money/cents';
+import { toCents } from '@/domain/money/cents';
 import { bundledTables } from '@/store/tables/bundled-tables';
 
 import { createPayInputs, type PayInputOverrides } from '../../../tests/support/pay-inputs';
@@ -120,7 +120,7 @@ describe('rates of a position', () => {
   });
 
   test('a base amount above step 10 gets the same locality percentage', () => {
-    expect(calculateRateForBase(scale, 12, dollarsToCents(110_000)).payableRate).toBe(128_766_00);
+    expect(calculateRateForBase(scale, 12, toCents(110_000)).payableRate).toBe(128_766_00);
   });
 
   test('an SF-50 salary follows the base rate to the next step', () => {

@@ -1,4 +1,4 @@
-import { dollarsToCents, roundCents, roundToWholeDollars, type Cents } from '../money/cents';
+import { toCents, roundCents, roundToWholeDollars, type Cents } from '../money/cents';
 import {
   MAXIMUM_GRADE,
   MAXIMUM_STEP,
@@ -83,7 +83,7 @@ function calculateSpecialRate(
   if (!row || step > row.lastStep) return undefined;
 
   const publishedRate = row.rates?.[step - 1];
-  if (publishedRate !== undefined) return (dollarsToCents(publishedRate) + baseExcess) as Cents;
+  if (publishedRate !== undefined) return (toCents(publishedRate) + baseExcess) as Cents;
 
   const lawEnforcementPercent = table.lawEnforcementPercentByLocality?.[locality.code];
   const rates = lawEnforcementPercent === undefined ? payTable.baseRates : baseRates;
@@ -158,7 +158,7 @@ export function calculateRateForBase(scale: PayScale, grade: number, baseRate: C
 
 /** Scales an SF-50 salary by `factor`. It stays under level IV unless it was above already. */
 export function scaleSalaryOverride(payTable: PayTable, salaryOverride: Cents, factor: number): Cents {
-  const cap = Math.max(dollarsToCents(payTable.premiumCapAnnual), salaryOverride);
+  const cap = Math.max(toCents(payTable.premiumCapAnnual), salaryOverride);
   return roundCents(Math.min(cap, roundToWholeDollars(salaryOverride * factor)));
 }
 

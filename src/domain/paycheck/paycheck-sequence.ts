@@ -25,7 +25,7 @@ export function splitLikeElection(election: TspElection, amount: Cents) {
 }
 
 /** `inputs` with an election that contributes `amount` to TSP. */
-function withTspAmount(inputs: PayInputs, amount: Cents): PayInputs {
+function replaceTspAmount(inputs: PayInputs, amount: Cents): PayInputs {
   const { deductions } = inputs;
   const { traditional, roth } = splitLikeElection(deductions.tsp, amount);
   const tsp: TspElection = {
@@ -63,7 +63,7 @@ export function calculatePaycheckSequence(
         typed.amount - yearToDate.tsp.traditional - yearToDate.tsp.roth,
       ) as Cents;
       if (index < firstUncoveredIndex) {
-        paycheckInputs = withTspAmount(inputs, roundCents(unassigned / (firstUncoveredIndex - index)));
+        paycheckInputs = replaceTspAmount(inputs, roundCents(unassigned / (firstUncoveredIndex - index)));
       } else if (unassigned > 0) {
         // Contributions that these paychecks cannot explain, such as those to another employer's plan.
         yearToDate = { ...yearToDate, tsp: splitLikeElection(inputs.deductions.tsp, typed.amount) };

@@ -1,16 +1,12 @@
-import { dollarsToCents } from '../money/cents';
+import { toCents } from '../money/cents';
 import type { Annuity } from './annuity';
 import { compareEarlyRetirement } from './early-retirement';
 
 function findBreakEvenAge(laterMonthlyDollars: number, incentiveDollars: number) {
-  const early = { ageAtSeparation: 50, startDate: '2030-01-01', monthlyAmount: dollarsToCents(1000) };
-  const later = { startDate: '2035-01-01', monthlyAmount: dollarsToCents(laterMonthlyDollars) };
-  return compareEarlyRetirement(
-    '1980-01-01',
-    early as Annuity,
-    dollarsToCents(incentiveDollars),
-    later as Annuity,
-  ).breakEvenAge;
+  const early = { ageAtSeparation: 50, startDate: '2030-01-01', monthlyAmount: toCents(1000) };
+  const later = { startDate: '2035-01-01', monthlyAmount: toCents(laterMonthlyDollars) };
+  return compareEarlyRetirement('1980-01-01', early as Annuity, toCents(incentiveDollars), later as Annuity)
+    .breakEvenAge;
 }
 
 test('the break-even age is the first birthday at which waiting has paid more', () => {

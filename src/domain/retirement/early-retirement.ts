@@ -1,7 +1,7 @@
 import { getSalaryOn } from '../career/career-pay';
 import { calculateEarnings } from '../career/salary-path';
 import { countFullMonthsBetween, type CivilDate } from '../dates/civil-date';
-import { dollarsToCents, roundCents, type Cents } from '../money/cents';
+import { toCents, roundCents, type Cents } from '../money/cents';
 import type { Annuity } from './annuity';
 import { getEligibility, type Eligibility } from './eligibility';
 import { estimateLumpSumTax, type LumpSumTax } from './lump-sum-tax';
@@ -92,7 +92,7 @@ export function estimateEarlyRetirement(outlook: RetirementOutlook): EarlyRetire
   );
 
   const service = getServiceLength(facts.serviceDate, separationDate);
-  const offer = settings.incentiveOffer ?? dollarsToCents(rules.retirement.vsipMaximum);
+  const offer = settings.incentiveOffer ?? toCents(rules.retirement.vsipMaximum);
   const incentive = calculateSeparationIncentive(
     {
       annualRate: getSalaryOn(career, separationDate),

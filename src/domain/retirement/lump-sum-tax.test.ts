@@ -1,11 +1,11 @@
 import { createPayInputs } from '../../../tests/support/pay-inputs';
-import { dollarsToCents } from '../money/cents';
+import { toCents } from '../money/cents';
 import { estimateLumpSumTax } from './lump-sum-tax';
 
 function estimateTax(stateCode: string, salaryDollars: number) {
   const inputs = createPayInputs({ taxLocation: { homeStateCode: stateCode, workStateCode: stateCode } });
-  const path = [{ date: '2026-01-01', annualRate: dollarsToCents(salaryDollars) }];
-  return estimateLumpSumTax(inputs, path, '2026-12-31', dollarsToCents(10_000));
+  const path = [{ date: '2026-01-01', annualRate: toCents(salaryDollars) }];
+  return estimateLumpSumTax(inputs, path, '2026-12-31', toCents(10_000));
 }
 
 test('a lump sum pays 22% federal tax, Social Security and Medicare', () => {

@@ -24,7 +24,7 @@ export type UpcomingItem =
 
 /** Exceeds the longest gap between two federal holidays. */
 const LOOKAHEAD_DAYS = 120;
-const MAX_ITEMS_BY_TYPE: Record<UpcomingItem['type'], number> = {
+const MAXIMUM_ITEMS_BY_TYPE: Record<UpcomingItem['type'], number> = {
   shift: 1,
   payday: 1,
   holiday: 1,
@@ -79,6 +79,6 @@ export function listUpcomingItems(
     }
   }
 
-  const remainingCounts = { ...MAX_ITEMS_BY_TYPE };
+  const remainingCounts = { ...MAXIMUM_ITEMS_BY_TYPE };
   return items.filter((item) => remainingCounts[item.type]-- > 0);
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { civilDateSchema } from '../dates/civil-date';
-import { MAX_SHIFT_HOURS } from './wheel';
+import { MAXIMUM_SHIFT_HOURS } from './wheel';
 
-export const MAX_NOTE_LENGTH = 200;
+export const MAXIMUM_NOTE_LENGTH = 200;
 export const MARK_KINDS = ['annual', 'sick', 'holiday', 'short', 'custom'] as const;
 
 export const dayMarkSchema = z.object({
@@ -11,10 +11,10 @@ export const dayMarkSchema = z.object({
   date: civilDateSchema,
   kind: z.enum(MARK_KINDS),
   /** Hours of leave for `annual` and `sick`; hours worked for `short`. A holiday covers the whole shift. */
-  hours: z.number().min(0).max(MAX_SHIFT_HOURS),
+  hours: z.number().min(0).max(MAXIMUM_SHIFT_HOURS),
   /** Leave for the whole shift, whose charge follows the shift's length when the schedule changes. */
   isFullDay: z.boolean().optional(),
-  note: z.string().max(MAX_NOTE_LENGTH),
+  note: z.string().max(MAXIMUM_NOTE_LENGTH),
 });
 
 export type DayMark = z.infer<typeof dayMarkSchema>;

@@ -5,7 +5,7 @@ import { isLeaveKind, type DayMark } from './day-mark';
 import { getShiftEndMinute, type Shift } from './wheel';
 import type { WorkCalendar } from './work-calendar';
 
-const MAX_EXPORT_DAYS = 731;
+const MAXIMUM_EXPORT_DAYS = 731;
 
 export type ExportItem = { date: CivilDate } & (
   | { category: 'shifts'; shift: Shift; startTime: Date; endTime: Date }
@@ -28,7 +28,7 @@ export function findExportRangeError({
   endDate,
 }: ExportRange): 'range_reversed' | 'range_too_long' | null {
   if (endDate < startDate) return 'range_reversed';
-  return countDaysBetween(startDate, endDate) >= MAX_EXPORT_DAYS ? 'range_too_long' : null;
+  return countDaysBetween(startDate, endDate) >= MAXIMUM_EXPORT_DAYS ? 'range_too_long' : null;
 }
 
 /** Both ends are wall-clock times, so a shift across a daylight saving change lasts an hour less or more. */

@@ -9,7 +9,7 @@ import {
   type DayIndex,
 } from '../dates/civil-date';
 import type { Holiday } from '../dates/holidays';
-import { MAX_CYCLE_LENGTH } from './wheel';
+import { MAXIMUM_CYCLE_LENGTH } from './wheel';
 
 export interface ScheduledHoliday extends Holiday {
   /** The workday that is the employee's holiday: `date`, an in-lieu-of day, or null when there is none. */
@@ -49,7 +49,7 @@ export function scheduleHolidays(
     const override = overrides[holiday.date];
     if (override && isAvailable(toDayIndex(override))) return toDayIndex(override);
     const direction = getWeekdayOfDayIndex(dayIndex) === SUNDAY ? 1 : -1;
-    for (let distance = 1; distance <= MAX_CYCLE_LENGTH; distance++) {
+    for (let distance = 1; distance <= MAXIMUM_CYCLE_LENGTH; distance++) {
       if (isAvailable(dayIndex + direction * distance)) return dayIndex + direction * distance;
     }
     return null;

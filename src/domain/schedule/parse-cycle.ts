@@ -1,4 +1,4 @@
-import { MAX_CYCLE_LENGTH, OFF_CODE, type Shift } from './wheel';
+import { MAXIMUM_CYCLE_LENGTH, OFF_CODE, type Shift } from './wheel';
 
 export type CycleParseError =
   | { code: 'cycle_empty' }
@@ -8,7 +8,7 @@ export type CycleParseError =
 type CycleParseResult = { cycle: string[] } | { error: CycleParseError };
 
 /** Longer than any spelling of a 56-day cycle. */
-const MAX_TEXT_LENGTH = 4000;
+const MAXIMUM_TEXT_LENGTH = 4000;
 const OFF_SPELLINGS = [OFF_CODE, 'RDO', 'O', 'X', '-', '_'];
 const SEPARATOR_PATTERN = /^[\s,;/|.]+/;
 const REPEAT_COUNT_PATTERN = /^([1-9]\d*)\s*/;
@@ -26,7 +26,7 @@ function listSpellings(shifts: readonly Shift[]): [spelling: string, code: strin
 
 /** Parses a cycle as people write it: "D D N N off off", "ddnn--", "2 days, 2 nights, 4 off". */
 export function parseCycle(text: string, shifts: readonly Shift[]): CycleParseResult {
-  if (text.length > MAX_TEXT_LENGTH) return { error: { code: 'cycle_too_long', dayCount: null } };
+  if (text.length > MAXIMUM_TEXT_LENGTH) return { error: { code: 'cycle_too_long', dayCount: null } };
   const spellings = listSpellings(shifts);
   // iOS smart punctuation replaces two hyphens with an em dash.
   let remainder = text.toUpperCase().replaceAll('—', '--').replace(/[–−]/g, '-');
@@ -50,6 +50,6 @@ export function parseCycle(text: string, shifts: readonly Shift[]): CycleParseRe
 
   const dayCount = runs.reduce((total, run) => total + run.dayCount, 0);
   if (dayCount === 0) return { error: { code: 'cycle_empty' } };
-  if (dayCount > MAX_CYCLE_LENGTH) return { error: { code: 'cycle_too_long', dayCount } };
+  if (dayCount > MAXIMUM_CYCLE_LENGTH) return { error: { code: 'cycle_too_long', dayCount } };
   return { cycle: runs.flatMap((run) => Array<string>(run.dayCount).fill(run.code)) };
 }

@@ -2,10 +2,10 @@ import { countDaysBetween, toDayIndex, type CivilDate } from '../dates/civil-dat
 import { listDates } from './calendar-days';
 import { isLeaveKind, type DayMark, type MarkKind } from './day-mark';
 import { getChargeableHours, listLeaveCharges, sumLeaveHours } from './leave-charges';
-import { MAX_SHIFT_HOURS } from './wheel';
+import { MAXIMUM_SHIFT_HOURS } from './wheel';
 import type { WorkCalendar } from './work-calendar';
 
-const MAX_MARK_RANGE_DAYS = 366;
+const MAXIMUM_MARK_RANGE_DAYS = 366;
 
 export interface MarkRequest {
   kind: MarkKind;
@@ -44,9 +44,9 @@ function getAvailableHours(calendar: WorkCalendar, request: MarkRequest, date: C
 
 function findRequestError({ kind, startDate, endDate, hours }: MarkRequest): MarkPlanError | null {
   if (endDate < startDate) return { code: 'range_reversed' };
-  if (countDaysBetween(startDate, endDate) >= MAX_MARK_RANGE_DAYS) return { code: 'range_too_long' };
+  if (countDaysBetween(startDate, endDate) >= MAXIMUM_MARK_RANGE_DAYS) return { code: 'range_too_long' };
   if (hours === null) return null;
-  if (hours > MAX_SHIFT_HOURS) return { code: 'hours_above_day' };
+  if (hours > MAXIMUM_SHIFT_HOURS) return { code: 'hours_above_day' };
   if (hours < 0 || (hours === 0 && kind !== 'custom')) return { code: 'hours_not_positive' };
   return null;
 }

@@ -18,13 +18,13 @@ import type { WorkCalendar } from './work-calendar';
 type PremiumHourRules = Pick<FederalRules['pay'], 'nightStartHour' | 'nightEndHour' | 'biweeklyHours'>;
 
 /** Longer shifts are firefighter tours, which have their own pay system (5 U.S.C. 5545b). */
-export const MAX_PREMIUM_SHIFT_HOURS = 12;
+export const MAXIMUM_PREMIUM_SHIFT_HOURS = 12;
 
 /** Leave keeps night pay only while the period's leave is below this total (5 CFR 550.122(b)). */
 const NIGHT_PAY_LEAVE_LIMIT_HOURS = 8;
 
 export function hasFirefighterTours({ cycle }: Pattern): boolean {
-  return cycle.some((shift) => shift !== null && shift.hours > MAX_PREMIUM_SHIFT_HOURS);
+  return cycle.some((shift) => shift !== null && shift.hours > MAXIMUM_PREMIUM_SHIFT_HOURS);
 }
 
 export function getNightHours(shift: Shift, rules: PremiumHourRules): number {
@@ -80,7 +80,7 @@ export function getPremiumHours(
 
   for (let dayIndex = startDayIndex; dayIndex < startDayIndex + DAYS_PER_PAY_PERIOD; dayIndex++) {
     const shift = calendar.getShift(dayIndex);
-    if (!shift || shift.hours > MAX_PREMIUM_SHIFT_HOURS) continue;
+    if (!shift || shift.hours > MAXIMUM_PREMIUM_SHIFT_HOURS) continue;
     const date = fromDayIndex(dayIndex);
     const isHoliday = calendar.getHoliday(date) !== null;
     const leaveHours = Math.min(shift.hours, sumLeaveHours(listLeaveCharges(calendar, date)));

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { addDays, civilDateSchema } from '../dates/civil-date';
 
-export const MAX_WHEEL_COUNT = 16;
-export const MAX_CYCLE_LENGTH = 56;
-export const MAX_SHIFT_HOURS = 24;
-export const MAX_SHIFT_COUNT = 12;
-export const MAX_SHIFT_CODE_LENGTH = 3;
-export const MAX_NAME_LENGTH = 40;
+export const MAXIMUM_WHEEL_COUNT = 16;
+export const MAXIMUM_CYCLE_LENGTH = 56;
+export const MAXIMUM_SHIFT_HOURS = 24;
+export const MAXIMUM_SHIFT_COUNT = 12;
+export const MAXIMUM_SHIFT_CODE_LENGTH = 3;
+export const MAXIMUM_NAME_LENGTH = 40;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -16,7 +16,7 @@ export const OFF_CODE = 'OFF';
 
 export const SHIFT_COLORS = ['blue', 'amber', 'violet', 'green', 'red'] as const;
 
-const nameSchema = z.string().trim().min(1, 'name_empty').max(MAX_NAME_LENGTH, 'name_too_long');
+const nameSchema = z.string().trim().min(1, 'name_empty').max(MAXIMUM_NAME_LENGTH, 'name_too_long');
 
 /** Issue messages are error codes, which the interface maps to text. */
 export const shiftSchema = z.object({
@@ -24,7 +24,7 @@ export const shiftSchema = z.object({
     .string()
     .trim()
     .toUpperCase()
-    .max(MAX_SHIFT_CODE_LENGTH, 'code_invalid')
+    .max(MAXIMUM_SHIFT_CODE_LENGTH, 'code_invalid')
     .regex(/^[A-Z][A-Z0-9]*$/, 'code_invalid')
     .refine((code) => code !== OFF_CODE, 'code_duplicate'),
   name: nameSchema,
@@ -34,7 +34,7 @@ export const shiftSchema = z.object({
     .int()
     .min(0)
     .max(MINUTES_PER_DAY - 1),
-  hours: z.number().positive('hours_not_positive').max(MAX_SHIFT_HOURS, 'hours_above_day'),
+  hours: z.number().positive('hours_not_positive').max(MAXIMUM_SHIFT_HOURS, 'hours_above_day'),
 });
 
 export type Shift = z.infer<typeof shiftSchema>;
@@ -45,8 +45,8 @@ export const wheelSchema = z
     name: nameSchema,
     /** The date of the cycle's first day. The cycle also repeats before it. */
     startDate: civilDateSchema,
-    cycle: z.array(z.string()).min(1, 'cycle_empty').max(MAX_CYCLE_LENGTH, 'cycle_too_long'),
-    shifts: z.array(shiftSchema).max(MAX_SHIFT_COUNT),
+    cycle: z.array(z.string()).min(1, 'cycle_empty').max(MAXIMUM_CYCLE_LENGTH, 'cycle_too_long'),
+    shifts: z.array(shiftSchema).max(MAXIMUM_SHIFT_COUNT),
     /** False when the crew is excused from a shift that is its holiday. */
     worksHolidays: z.boolean(),
   })

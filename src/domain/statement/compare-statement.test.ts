@@ -15,7 +15,7 @@ function listDifferingCodes(statement, inputs = ARLINGTON, scheduledHours = NO_E
   return compareStatement(inputs, statement, scheduledHours).differingRows.map(({ code }) => code);
 }
 
-function diagnose(statement, inputs = ARLINGTON) {
+function diagnoseStatement(statement, inputs = ARLINGTON) {
   return findCauses({ inputs, statement, comparison: compareStatement(inputs, statement, NO_EXTRA_HOURS) });
 }
 
@@ -107,7 +107,7 @@ describe('findCauses', () => {
   ])('names a changed $kind as the only cause', (change) => {
     const statement = createStatementFor(applySettingChange(ARLINGTON, change));
 
-    expect(diagnose(statement)).toMatchObject({
+    expect(diagnoseStatement(statement)).toMatchObject({
       causes: [{ change }],
       dependentRows: [],
       unexplainedRows: [],
@@ -115,14 +115,14 @@ describe('findCauses', () => {
   });
 
   test('suggests nothing for an amount that no setting produces', () => {
-    expect(diagnose(createSampleStatement({ federal_tax: 552_19 }))).toMatchObject({
+    expect(diagnoseStatement(createSampleStatement({ federal_tax: 552_19 }))).toMatchObject({
       causes: [],
       unexplainedRows: [{ code: 'federal_tax' }],
     });
   });
 
   test('does not blame withholding while taxable wages differ', () => {
-    const { causes, dependentRows } = diagnose(
+    const { causes, dependentRows } = diagnoseStatement(
       createSampleStatement({ gross: 4500_00, federal_tax: 574_86 }),
     );
 
@@ -130,11 +130,11 @@ describe('findCauses', () => {
   });
 
   test('suggests nothing while the lines do not sum to net pay', () => {
-    expect(diagnose({ ...createSampleStatement({ fehb: 0 }), net: 2713_78 }).causes).toEqual([]);
+    expect(diagnoseStatement({ ...createSampleStatement({ fehb: 0 }), net: 2713_78 }).causes).toEqual([]);
   });
 
   test('does not suggest a negative premium for a refund', () => {
-    expect(diagnose(createSampleStatement({ fehb: -20_00 })).causes).toEqual([]);
+    expect(diagnoseStatement(createSampleStatement({ fehb: -20_00 })).causes).toEqual([]);
   });
 
   test('offers to add an allotment to the deductions', () => {
@@ -142,7 +142,8 @@ describe('findCauses', () => {
     const lines = [...statement.lines, { code: 'other', label: 'Allotment', amount: 100_00 }];
 
     expect(
-      diagnose({ ...statement, lines, net: statement.net - 100_00 }).causes[0].change.otherDeductions,
+      diagnoseStatement({ ...statement, lines, net: statement.net - 100_00 }).causes[0].change
+        .otherDeductions,
     ).toMatchObject([{ name: 'Allotment', amount: 100_00 }]);
   });
 

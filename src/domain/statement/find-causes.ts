@@ -59,17 +59,17 @@ function findCause(context: CauseContext, row: ComparisonRow, earlierTotals?: Ye
   const { inputs, statement, comparison } = context;
   const { payday, extraHours } = comparison.paycheck;
 
-  function fitsRow(paycheck: Paycheck): boolean {
+  function matchesRow(paycheck: Paycheck): boolean {
     const newRow = compareWithPaycheck(statement, paycheck).rows.find(({ code }) => code === row.code);
     return !newRow || (!newRow.isDifferent && Math.abs(newRow.difference) <= FIT_TOLERANCE_CENTS);
   }
 
   for (const change of listCandidateChanges(context, row)) {
     const changedInputs = applySettingChange(inputs, change);
-    if (!fitsRow(calculatePaycheck(changedInputs, payday, extraHours, earlierTotals))) continue;
+    if (!matchesRow(calculatePaycheck(changedInputs, payday, extraHours, earlierTotals))) continue;
     if (!deductionsSchema.safeParse(changedInputs.deductions).success) continue;
     const paycheck = calculatePaycheckInYear(changedInputs, payday, extraHours);
-    if (!fitsRow(paycheck)) continue;
+    if (!matchesRow(paycheck)) continue;
 
     const remainingCodes = compareWithPaycheck(statement, paycheck).differingRows.map(({ code }) => code);
     const otherResolvedCodes = comparison.differingRows

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { civilDateSchema } from '../dates/civil-date';
-import { MAX_BALANCE_HOURS, MIN_BALANCE_HOURS } from '../leave/leave-settings';
+import { MAXIMUM_BALANCE_HOURS, MINIMUM_BALANCE_HOURS } from '../leave/leave-settings';
 import { subtractCents, sumCents, type Cents } from '../money/cents';
 import { MAXIMUM_DEDUCTION_NAME_LENGTH } from '../profile/deductions';
 
@@ -38,7 +38,7 @@ const amountSchema = z
   .min(-MAXIMUM_STATEMENT_AMOUNT_CENTS)
   .max(MAXIMUM_STATEMENT_AMOUNT_CENTS)
   .brand<'Cents'>();
-const balanceSchema = z.number().min(MIN_BALANCE_HOURS).max(MAX_BALANCE_HOURS).optional();
+const balanceSchema = z.number().min(MINIMUM_BALANCE_HOURS).max(MAXIMUM_BALANCE_HOURS).optional();
 const hoursSchema = z.number().nonnegative().optional();
 
 const statementLineSchema = z.object({

@@ -1,9 +1,9 @@
-import { dollarsToCents, ZERO_CENTS } from '@/domain/money/cents';
+import { toCents, ZERO_CENTS } from '@/domain/money/cents';
 
 import { createPayInputs, type PayInputOverrides } from '../../../tests/support/pay-inputs';
 import { calculateAnnualTax, type AnnualTaxInput } from './annual-tax';
 
-const wages = { gross: dollarsToCents(100_000), traditionalTsp: ZERO_CENTS, pretaxBenefits: ZERO_CENTS };
+const wages = { gross: toCents(100_000), traditionalTsp: ZERO_CENTS, pretaxBenefits: ZERO_CENTS };
 
 function getAnnualTax(overrides: PayInputOverrides, input: Partial<AnnualTaxInput> = {}) {
   const { tables, profile, deductions } = createPayInputs(overrides);
@@ -33,7 +33,7 @@ test('dependent credits lower the federal tax', () => {
 });
 
 test('qualified overtime is deducted from taxable income', () => {
-  expect(getAnnualTax({}, { qualifiedOvertimePay: dollarsToCents(1000) }).federal).toBe(12_950_00);
+  expect(getAnnualTax({}, { qualifiedOvertimePay: toCents(1000) }).federal).toBe(12_950_00);
 });
 
 test('a work state without reciprocity taxes a resident of an untaxed state', () => {
@@ -42,7 +42,7 @@ test('a work state without reciprocity taxes a resident of an untaxed state', ()
 
 test('New Jersey excludes a 401(k) contribution but not a TSP contribution', () => {
   const overrides = { taxLocation: { homeStateCode: 'NJ', workStateCode: 'NJ' } };
-  const input = { wages: { ...wages, traditionalTsp: dollarsToCents(10_000) } };
+  const input = { wages: { ...wages, traditionalTsp: toCents(10_000) } };
   // 10,000 x 6.37%
   expect(
     getAnnualTax(overrides, input).state -

@@ -1,4 +1,4 @@
-import { dollarsToCents, roundCents, ZERO_CENTS, type Cents } from '../money/cents';
+import { toCents, roundCents, ZERO_CENTS, type Cents } from '../money/cents';
 import type { W4 } from '../profile/deductions';
 import type { FilingStatus } from '../tables/common-schemas';
 import type { FederalRules } from '../tables/federal-rules-schema';
@@ -48,7 +48,7 @@ export function calculateDependentCredits(
   otherDependentCount: number,
 ): Cents {
   const { perChild, otherDependent } = rules.incomeTax.childTaxCredit;
-  return dollarsToCents(childCount * perChild + otherDependentCount * otherDependent);
+  return toCents(childCount * perChild + otherDependentCount * otherDependent);
 }
 
 export function calculateTaxBeforeCredits(
@@ -66,8 +66,8 @@ export function calculateOvertimePhaseOut(
   income: Cents,
 ): Cents {
   const { phaseOutStart, reductionPerFull1000 } = rules.incomeTax.qualifiedOvertimeDeduction;
-  const excessIncome = Math.max(0, income - dollarsToCents(phaseOutStart[filingStatus]));
-  return dollarsToCents(reductionPerFull1000 * Math.floor(excessIncome / THOUSAND_DOLLARS));
+  const excessIncome = Math.max(0, income - toCents(phaseOutStart[filingStatus]));
+  return toCents(reductionPerFull1000 * Math.floor(excessIncome / THOUSAND_DOLLARS));
 }
 
 /** `qualifiedOvertimePay` is the half-time part of FLSA overtime. */
@@ -77,7 +77,7 @@ export function calculateOvertimeDeduction(
   qualifiedOvertimePay: Cents,
   income: Cents,
 ): Cents {
-  const maximum = dollarsToCents(rules.incomeTax.qualifiedOvertimeDeduction.maximum[filingStatus]);
+  const maximum = toCents(rules.incomeTax.qualifiedOvertimeDeduction.maximum[filingStatus]);
   const phaseOut = calculateOvertimePhaseOut(rules, filingStatus, income);
   return Math.max(0, Math.min(qualifiedOvertimePay, maximum) - phaseOut) as Cents;
 }
@@ -90,17 +90,14 @@ export function calculateAnnualFederalTax(
   overtimeDeduction: Cents,
 ): Cents {
   const { standardDeduction, childTaxCredit } = rules.incomeTax;
-  const deductions = dollarsToCents(standardDeduction[filingStatus]) + overtimeDeduction;
+  const deductions = toCents(standardDeduction[filingStatus]) + overtimeDeduction;
   const tax = calculateTaxBeforeCredits(
     rules,
     filingStatus,
     Math.max(0, adjustedGrossIncome - deductions) as Cents,
   );
-  const excessIncome = Math.max(
-    0,
-    adjustedGrossIncome - dollarsToCents(childTaxCredit.phaseOutStart[filingStatus]),
-  );
-  const creditReduction = dollarsToCents(
+  const excessIncome = Math.max(0, adjustedGrossIncome - toCents(childTaxCredit.phaseOutStart[filingStatus]));
+  const creditReduction = toCents(
     childTaxCredit.reductionPer1000 * Math.ceil(excessIncome / THOUSAND_DOLLARS),
   );
   return Math.max(0, tax - Math.max(0, dependentCredits - creditReduction)) as Cents;

@@ -1,5 +1,5 @@
 import type { CivilDate } from '../dates/civil-date';
-import { dollarsToCents, roundCents, ZERO_CENTS, type Cents } from '../money/cents';
+import { toCents, roundCents, ZERO_CENTS, type Cents } from '../money/cents';
 import type { FilingStatus } from '../tables/common-schemas';
 import type { LocalRates } from '../tables/local-tax-schema';
 import { selectRow } from '../tables/selectors';
@@ -63,9 +63,9 @@ function calculateBase(
     if (annualDollars < minimumAnnualWages) return 0;
     // A row applies to wages strictly over its threshold.
     const { exclusion } = selectRow(exclusions, 'annualWagesOver', annualDollars - 0.01);
-    return Math.max(0, wages - dollarsToCents(exclusion) / periodCount);
+    return Math.max(0, wages - toCents(exclusion) / periodCount);
   }
-  const exemptions = dollarsToCents(rates.exemption ?? 0) * input.getAllowanceCount(stateCode);
+  const exemptions = toCents(rates.exemption ?? 0) * input.getAllowanceCount(stateCode);
   return Math.max(0, wages - exemptions / periodCount);
 }
 
@@ -79,7 +79,7 @@ function withholdNewYorkCityTax(input: LocalTaxInput, wages: Cents): LocalIncome
     input.filingStatus === 'married_joint' ? 'married' : 'single'
   ];
   const exemptions = schedule.standardDeduction + schedule.allowanceAmount * input.getAllowanceCount('NY');
-  const netWages = Math.max(0, wages * scale - dollarsToCents(exemptions));
+  const netWages = Math.max(0, wages * scale - toCents(exemptions));
   const { fractionalTax, marginalRate } = applyBrackets(schedule.brackets, netWages);
   return {
     method: 'brackets',

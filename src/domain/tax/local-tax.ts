@@ -1,4 +1,4 @@
-import { dollarsToCents, roundCents, ZERO_CENTS, type Cents } from '../money/cents';
+import { toCents, roundCents, ZERO_CENTS, type Cents } from '../money/cents';
 import type { LocalRates } from '../tables/local-tax-schema';
 import { selectRow } from '../tables/selectors';
 import { calculateLocalIncomeTax, type LocalIncomeTax, type LocalTaxInput } from './local-income-tax';
@@ -30,9 +30,7 @@ function calculateJurisdictionTax(
   const rates = selectRow(jurisdiction.rates, 'from', input.date);
   const wages = calculateTaxableWages(input.wages, jurisdiction.group);
   const remainingCap =
-    rates.wageCap === undefined
-      ? Infinity
-      : Math.max(0, dollarsToCents(rates.wageCap) - input.yearToDateGross);
+    rates.wageCap === undefined ? Infinity : Math.max(0, toCents(rates.wageCap) - input.yearToDateGross);
   const cappedWages = Math.min(wages.amount, remainingCap) as Cents;
   const { method, base, rate, incomeTax } = calculateLocalIncomeTax(
     input,
@@ -41,7 +39,7 @@ function calculateJurisdictionTax(
     isResident,
     cappedWages,
   );
-  const flatTax = isWorkplace ? dollarsToCents((rates.flatTax ?? 0) / input.periodCount) : ZERO_CENTS;
+  const flatTax = isWorkplace ? toCents((rates.flatTax ?? 0) / input.periodCount) : ZERO_CENTS;
   return {
     jurisdiction,
     rates,
@@ -66,8 +64,7 @@ function isLiable(
   isWorkplace: boolean,
 ) {
   const { periodCount, wages, location } = input;
-  const isBelowWithholdingMinimum =
-    wages.gross * periodCount <= dollarsToCents(group.withholdingMinimumWages ?? 0);
+  const isBelowWithholdingMinimum = wages.gross * periodCount <= toCents(group.withholdingMinimumWages ?? 0);
   if (periodCount > 1 && isBelowWithholdingMinimum) return false;
   switch (group.liabilityBasis) {
     case 'residence':

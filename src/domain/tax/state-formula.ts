@@ -1,4 +1,4 @@
-import { dollarsToCents, roundCents, roundToWholeDollars, ZERO_CENTS, type Cents } from '../money/cents';
+import { toCents, roundCents, roundToWholeDollars, ZERO_CENTS, type Cents } from '../money/cents';
 import type { FilingStatus } from '../tables/common-schemas';
 import type {
   FormulaRows,
@@ -81,7 +81,7 @@ function evaluateTerms(terms: FormulaTerm[], variables: Variables, results: Stat
     if (term.reduction !== undefined) dollars -= evaluateValue(term.reduction, variables);
     if (dollars > 0) {
       total += dollars;
-      results.push({ id: term.id, amount: dollarsToCents(dollars) });
+      results.push({ id: term.id, amount: toCents(dollars) });
     }
   }
   return total;
@@ -143,10 +143,10 @@ export function evaluateStateFormula(formula: StateTaxFormula, input: StateFormu
   variables.tax = bracketTax + evaluateTerms(schedule.additions, variables, result.additions);
   const annualTax = Math.max(0, variables.tax - evaluateTerms(schedule.credits, variables, result.credits));
 
-  result.taxableIncome = dollarsToCents(variables.taxable_income);
+  result.taxableIncome = toCents(variables.taxable_income);
   result.marginalRate = bracket[2];
-  result.bracketTax = dollarsToCents(bracketTax);
-  result.annualTax = dollarsToCents(annualTax);
+  result.bracketTax = toCents(bracketTax);
+  result.annualTax = toCents(annualTax);
   result.amount = (formula.rounding === 'dollar' ? roundToWholeDollars : roundCents)(
     (annualTax * 100) / periodCount,
   );

@@ -24,16 +24,16 @@ export function scaleYearlyAmount(yearlyAmount: Cents, period: 'month' | 'year')
 /** Gross pay, net pay and the deduction totals for `period`. */
 export function getPeriodSplit({ paycheck, payYear }: Calculation, period: Period) {
   if (period === 'paycheck') return paycheck;
-  const scale = (amount: Cents) => scaleYearlyAmount(amount, period);
+  const scaleAmount = (amount: Cents) => scaleYearlyAmount(amount, period);
   const { tax, retirement, insurance, other } = payYear.totals;
   return {
-    gross: scale(payYear.gross),
-    net: scale(payYear.net),
+    gross: scaleAmount(payYear.gross),
+    net: scaleAmount(payYear.net),
     totals: {
-      tax: scale(tax),
-      retirement: scale(retirement),
-      insurance: scale(insurance),
-      other: scale(other),
+      tax: scaleAmount(tax),
+      retirement: scaleAmount(retirement),
+      insurance: scaleAmount(insurance),
+      other: scaleAmount(other),
     },
   };
 }

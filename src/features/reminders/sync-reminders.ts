@@ -34,8 +34,8 @@ function listReminders({ nextStep, eligibleDate, effectiveDate }: RemindedStep, 
   return reminders.filter(({ fireDate }) => toLocalDateTime(fireDate, REMINDER_HOUR) > now);
 }
 
-/** Forgets an advance reminder that has not fired, so that it can be scheduled again. */
-function forgetPendingAdvanceReminder(now: Date): void {
+/** Clears the record of an advance reminder that has not fired, so that it can be scheduled again. */
+function clearPendingAdvanceReminder(now: Date): void {
   const { scheduledAdvance } = reminderSettingsRecord.getValue();
   if (scheduledAdvance && toLocalDateTime(scheduledAdvance.fireDate, REMINDER_HOUR) > now) {
     updateReminderSettings({ scheduledAdvance: undefined });
@@ -50,7 +50,7 @@ export async function syncReminders(
 ): Promise<'synced' | 'denied'> {
   const reminders = step ? listReminders(step, now) : [];
   await Promise.all([ADVANCE_ID, ON_DAY_ID].map((id) => notifications.cancel(id)));
-  forgetPendingAdvanceReminder(now);
+  clearPendingAdvanceReminder(now);
   if (!step || reminders.length === 0) return 'synced';
 
   if (!(await notifications.requestPermission())) {

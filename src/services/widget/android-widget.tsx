@@ -40,6 +40,7 @@ export function createWidgetTaskHandler(
   };
 }
 
+/** @public Loaded with `require` by widget.device.ts. */
 export function createAndroidWidgetService(storage: KeyValueStorage, clock: Clock): WidgetService {
   return {
     registerBackgroundTask(getInitialSummary) {

@@ -7,7 +7,8 @@ import type { WidgetService } from './widget';
 
 export function createDeviceWidgetService(): WidgetService {
   if (Platform.OS === 'ios') {
-    return (require('./ios-widget') as typeof import('./ios-widget')).createIosWidgetService();
+    const { createIosWidgetService } = require('./ios-widget') as typeof import('./ios-widget');
+    return createIosWidgetService();
   }
   const { createAndroidWidgetService } = require('./android-widget') as typeof import('./android-widget');
   return createAndroidWidgetService(AsyncStorage, deviceClock);

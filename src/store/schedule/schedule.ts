@@ -4,7 +4,7 @@ import type { CivilDate } from '@/domain/dates/civil-date';
 import { dayMarkSchema, type DayMark } from '@/domain/schedule/day-mark';
 import { recordPastCharges } from '@/domain/schedule/leave-charges';
 import { DEFAULT_SCHEDULE, scheduleSchema, type Schedule } from '@/domain/schedule/schedule';
-import { MAX_WHEEL_COUNT, wheelSchema } from '@/domain/schedule/wheel';
+import { MAXIMUM_WHEEL_COUNT, wheelSchema } from '@/domain/schedule/wheel';
 import { createWorkCalendar } from '@/domain/schedule/work-calendar';
 
 import { useClockStore } from '../clock';
@@ -21,7 +21,7 @@ export const scheduleRecord = createStoredRecord({
 export const wheelsRecord = createStoredRecord({
   name: 'wheels',
   label: 'Wheels',
-  schema: z.array(wheelSchema).max(MAX_WHEEL_COUNT),
+  schema: z.array(wheelSchema).max(MAXIMUM_WHEEL_COUNT),
   defaultValue: [],
   countEntries: (wheels) => wheels.length,
 });

@@ -1,5 +1,5 @@
 import type { Schedule } from '@/domain/schedule/schedule';
-import { MAX_WHEEL_COUNT, type Wheel } from '@/domain/schedule/wheel';
+import { MAXIMUM_WHEEL_COUNT, type Wheel } from '@/domain/schedule/wheel';
 
 import { changePattern, scheduleRecord, wheelsRecord } from './schedule';
 
@@ -16,7 +16,7 @@ export function useWheelIdInUse(): string | null {
 export function saveWheel(wheel: Wheel): boolean {
   const wheels = wheelsRecord.getValue();
   const isNew = !wheels.some(({ id }) => id === wheel.id);
-  if (isNew && wheels.length >= MAX_WHEEL_COUNT) return false;
+  if (isNew && wheels.length >= MAXIMUM_WHEEL_COUNT) return false;
   // Editing the wheel in use changes the pattern, so past leave is recorded first.
   if (getWheelIdInUse(scheduleRecord.getValue()) === wheel.id) selectWheel(wheel.id);
   wheelsRecord.setValue(

@@ -1,4 +1,4 @@
-import { MAX_BALANCE_HOURS, MIN_BALANCE_HOURS } from '../../leave/leave-settings';
+import { MAXIMUM_BALANCE_HOURS, MINIMUM_BALANCE_HOURS } from '../../leave/leave-settings';
 import type { Statement } from '../statement';
 import { hasNumber, parseHundredths } from './entries';
 import { findAlignedSpan, joinText, type Row, type Span } from './rows';
@@ -39,7 +39,7 @@ function readBalance(row: Row, headerCells: Span[]): number | undefined {
   const hundredths = parseHundredths(balanceText ?? '');
   if (hundredths === undefined) return undefined;
   const hours = hundredths / 100;
-  return hours >= MIN_BALANCE_HOURS && hours <= MAX_BALANCE_HOURS ? hours : undefined;
+  return hours >= MINIMUM_BALANCE_HOURS && hours <= MAXIMUM_BALANCE_HOURS ? hours : undefined;
 }
 
 /** The ending balances. Empty cells have no text, so a balance is found by its position under `tableRows`' header. */

@@ -14,7 +14,7 @@ const PROPERTY_OPTIONS = { seed: 8, numRuns: 200 };
 
 const layOutPages = (pages) => pages.map((page) => layOutPage(page, (text) => text.length * 4));
 const parsePages = (...pages) => parseStatement(layOutPages(pages), TODAY).statement;
-const shuffle = (values) => fc.shuffledSubarray(values, { minLength: values.length });
+const shuffleValues = (values) => fc.shuffledSubarray(values, { minLength: values.length });
 
 const TOTALS = createParagraph('Gross pay 1,000.00', 'Net pay 900.00');
 const createDeductions = (...rows) => createTable([220, -70, -70], 'Deductions; Current; YTD', ...rows);
@@ -155,7 +155,7 @@ test('the order of the deduction rows does not change their amounts', () => {
   ];
 
   fc.assert(
-    fc.property(shuffle(rows), (shuffledRows) => {
+    fc.property(shuffleValues(rows), (shuffledRows) => {
       const { lines } = parsePages([TOTALS, createDeductions(...shuffledRows)]);
       expect(lines.map(({ code, amount }) => `${code} ${amount}`).sort()).toEqual([
         'federal_tax 5000',

@@ -25,7 +25,7 @@ export function StorageProblemsScreen() {
     return problem ? [{ record, problem }] : [];
   });
 
-  async function retry() {
+  async function retryStorage() {
     await persistence.retry();
     if (Object.values(persistence.stateStore.getState().problems).some(Boolean))
       showToast('That didn’t fix it yet');
@@ -41,7 +41,7 @@ export function StorageProblemsScreen() {
     <Screen
       title="Saved data"
       hidesStorageNotice
-      footer={items.length > 0 && <Button label="Try again" onPress={() => void retry()} />}
+      footer={items.length > 0 && <Button label="Try again" onPress={() => void retryStorage()} />}
     >
       {items.length === 0 && (
         <EmptyState

@@ -38,21 +38,21 @@ function createBar(label: string, { total, employerSavings, pensionValue, leaveV
 }
 
 function listRows(comparison: PrivateSectorComparison): Record<'total' | 'takeHome', TableRow[]> {
-  const compare = (getAmount: (side: Compensation) => Cents) =>
+  const compareSides = (getAmount: (side: Compensation) => Cents) =>
     compareAmounts(getAmount(comparison.federal), getAmount(comparison.private));
   const createCostRow = (label: string, key: 'pensionContribution' | 'healthPremium' | 'savings' | 'taxes') =>
     createDifferenceRow(
       label,
-      compare((side) => subtractCents(ZERO_CENTS, side[key])),
+      compareSides((side) => subtractCents(ZERO_CENTS, side[key])),
     );
   const payRows = [
     createDifferenceRow(
       'Salary',
-      compare((side) => side.salary),
+      compareSides((side) => side.salary),
     ),
     createDifferenceRow(
       'Bonus',
-      compare((side) => side.bonus),
+      compareSides((side) => side.bonus),
     ),
   ];
   const costRows = [
@@ -64,20 +64,20 @@ function listRows(comparison: PrivateSectorComparison): Record<'total' | 'takeHo
       ...payRows,
       createDifferenceRow(
         'TSP or 401(k) match',
-        compare((side) => side.employerSavings),
+        compareSides((side) => side.employerSavings),
       ),
       createDifferenceRow(
         'Pension earned',
-        compare((side) => side.pensionValue),
+        compareSides((side) => side.pensionValue),
       ),
       createDifferenceRow(
         'Paid days off',
-        compare((side) => side.leaveValue),
+        compareSides((side) => side.leaveValue),
       ),
       ...costRows,
       createDifferenceRow(
         'Total compensation',
-        compare((side) => side.total),
+        compareSides((side) => side.total),
         { isTotal: true },
       ),
     ],
@@ -88,7 +88,7 @@ function listRows(comparison: PrivateSectorComparison): Record<'total' | 'takeHo
       ...costRows,
       createDifferenceRow(
         'Take-home',
-        compare((side) => side.takeHome),
+        compareSides((side) => side.takeHome),
         { isTotal: true },
       ),
     ],

@@ -1,6 +1,6 @@
 import { formatDollars, formatMoney } from '@/components/format';
 import { Column, Divider, StepperRow, SwitchRow, Text } from '@/components/ui';
-import { dollarsToCents } from '@/domain/money/cents';
+import { toCents } from '@/domain/money/cents';
 import type { FegliLine } from '@/domain/paycheck/lines';
 import { findLine } from '@/domain/paycheck/paycheck';
 import { MAXIMUM_FEGLI_MULTIPLE, type FegliElection } from '@/domain/profile/deductions';
@@ -41,7 +41,7 @@ export function FegliCard({ draft }: DraftProps) {
   const rules = draft.rules.fegli;
   const changeFegli = (changes: Partial<FegliElection>) =>
     draft.changeDeductions({ fegli: { ...fegli, ...changes } });
-  const formatRuleAmount = (dollars: number) => formatDollars(dollarsToCents(dollars));
+  const formatRuleAmount = (dollars: number) => formatDollars(toCents(dollars));
 
   /** The coverage and cost of an elected part, or else `description`. */
   function describeCoverage(kind: FegliLine['kind'], description: string) {

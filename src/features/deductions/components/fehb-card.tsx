@@ -3,7 +3,7 @@ import { FEHB_ENROLLMENT_LABELS } from '@/components/paycheck';
 import { Notice, SegmentedControl, SelectField, Text } from '@/components/ui';
 import { FEHB_ENROLLMENT_TYPES, findFehbEnrollment, isFehbPlanDiscontinued } from '@/domain/benefits/fehb';
 import { getPayPeriod } from '@/domain/dates/pay-periods';
-import { dollarsToCents } from '@/domain/money/cents';
+import { toCents } from '@/domain/money/cents';
 import { findLine } from '@/domain/paycheck/paycheck';
 import type { FehbElection } from '@/domain/profile/deductions';
 import { getFehbPlans } from '@/domain/tables/selectors';
@@ -61,7 +61,7 @@ function PlanFields({
                 value: plan[type].code,
                 label: plan.option,
                 description: `Enrollment code ${plan[type].code}`,
-                detail: formatMoney(dollarsToCents(plan[type].biweeklyPremium)),
+                detail: formatMoney(toCents(plan[type].biweeklyPremium)),
               }))}
             value={enrollment.plan[type].code}
             onChange={onChange}

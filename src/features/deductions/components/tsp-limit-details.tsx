@@ -2,7 +2,7 @@ import { formatDollars, formatMonthDay } from '@/components/format';
 import { Disclosure, SwitchRow } from '@/components/ui';
 import { CATCH_UP_AGE, getAgeAtYearEnd } from '@/domain/benefits/tsp';
 import { getYear } from '@/domain/dates/civil-date';
-import { dollarsToCents, type Cents } from '@/domain/money/cents';
+import { toCents, type Cents } from '@/domain/money/cents';
 import { MAXIMUM_ANNUAL_AMOUNT_CENTS } from '@/domain/profile/deductions';
 
 import type { DraftProps } from '../hooks/use-deductions-draft';
@@ -16,7 +16,7 @@ export function TspLimitDetails({ draft }: DraftProps) {
   const { payDate } = paycheck.payday;
   const hasTypedAmount = tsp.yearToDate !== undefined && getYear(tsp.yearToDate.beforeDate) === payYear.year;
   const contributedSoFar = paycheck.tsp.yearToDateContributions;
-  const rothThreshold = formatDollars(dollarsToCents(rules.tsp.rothCatchUpPriorYearWageThreshold));
+  const rothThreshold = formatDollars(toCents(rules.tsp.rothCatchUpPriorYearWageThreshold));
 
   function changeYearToDate(amount: Cents | undefined) {
     const yearToDate = amount === undefined ? undefined : { amount, beforeDate: payDate };

@@ -1,7 +1,7 @@
 import { formatDollars } from '@/components/format';
 import { FILING_STATUS_LABELS } from '@/components/paycheck';
 import { Card, ListGroup, OptionList, SectionHeader, StepperRow, SwitchRow } from '@/components/ui';
-import { dollarsToCents } from '@/domain/money/cents';
+import { toCents } from '@/domain/money/cents';
 import { MAXIMUM_DEPENDENT_COUNT, type W4 } from '@/domain/profile/deductions';
 import { filingStatusSchema } from '@/domain/tables/common-schemas';
 import { calculateDependentCredits } from '@/domain/tax/federal-tax';
@@ -34,14 +34,14 @@ function DependentsStep({ draft, onChange }: StepProps) {
     <Card>
       <StepperRow
         label="Children under 17"
-        subtitle={`${formatDollars(dollarsToCents(perChild))} each`}
+        subtitle={`${formatDollars(toCents(perChild))} each`}
         value={childCount}
         maximum={MAXIMUM_DEPENDENT_COUNT}
         onChange={(count) => changeCounts({ childCount: count, otherDependentCount })}
       />
       <StepperRow
         label="Other dependents"
-        subtitle={`${formatDollars(dollarsToCents(otherDependent))} each`}
+        subtitle={`${formatDollars(toCents(otherDependent))} each`}
         value={otherDependentCount}
         maximum={MAXIMUM_DEPENDENT_COUNT}
         onChange={(count) => changeCounts({ childCount, otherDependentCount: count })}

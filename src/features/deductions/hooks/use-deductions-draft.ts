@@ -60,7 +60,7 @@ export function useDeductionsDraft() {
   );
 
   /** One rule spans both fields, so a change to either validates the whole form. */
-  function revalidate() {
+  function revalidateForm() {
     if (formState.isSubmitted) void trigger();
   }
 
@@ -75,11 +75,11 @@ export function useDeductionsDraft() {
     trackField: fieldErrors.trackField,
     changeProfile(changes) {
       profileField.onChange({ ...profile, ...changes });
-      revalidate();
+      revalidateForm();
     },
     changeDeductions(changes) {
       deductionsField.onChange({ ...deductions, ...changes });
-      revalidate();
+      revalidateForm();
     },
   };
   return {

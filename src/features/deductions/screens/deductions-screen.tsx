@@ -83,7 +83,7 @@ export function DeductionsScreen() {
     );
   }
 
-  function save() {
+  function saveDeductions() {
     if (hasInvalidText) showToast(INVALID_TEXT_MESSAGE);
     else if (draft.paycheck.shortfall > 0) showToast('Lower a deduction before saving.');
     else void handleSubmit(storeValues, showFirstError)();
@@ -92,7 +92,7 @@ export function DeductionsScreen() {
   return (
     <Screen
       title="Deductions"
-      actions={<Button variant="link" label="Save" onPress={save} />}
+      actions={<Button variant="link" label="Save" onPress={saveDeductions} />}
       toolbar={
         <SegmentedControl
           accessibilityLabel="Section"

@@ -17,8 +17,8 @@ import {
   fitnessEntrySchema,
   getFitnessWeek,
   listActivitySuggestions,
-  MAX_ACTIVITY_LENGTH,
-  MAX_ENTRY_MINUTES,
+  MAXIMUM_ACTIVITY_LENGTH,
+  MAXIMUM_ENTRY_MINUTES,
   type FitnessEntry,
 } from '@/domain/fitness/fitness';
 import { playSuccessHaptic } from '@/services/haptics';
@@ -76,7 +76,7 @@ function EntryForm({ draft, savedEntry, sheet }: EntryFormProps) {
       <TextField
         label="Activity"
         value={draft.activity}
-        maxLength={MAX_ACTIVITY_LENGTH}
+        maxLength={MAXIMUM_ACTIVITY_LENGTH}
         error={isInvalid('activity') ? 'Type an activity, or choose one below.' : undefined}
         onChangeText={(activity) => sheet.update({ activity })}
       />
@@ -94,7 +94,7 @@ function EntryForm({ draft, savedEntry, sheet }: EntryFormProps) {
         label="Minutes"
         isInteger
         value={draft.minutes}
-        maximum={MAX_ENTRY_MINUTES}
+        maximum={MAXIMUM_ENTRY_MINUTES}
         error={isInvalid('minutes') ? 'Enter how many minutes it took.' : undefined}
         onChange={(minutes) => sheet.update({ minutes })}
         onErrorChange={trackField('minutes')}

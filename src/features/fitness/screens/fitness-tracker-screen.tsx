@@ -1,5 +1,5 @@
 import { Button, Card, EmptyState, Footnote, Screen, StepperRow, useSheetDraft } from '@/components/ui';
-import { MAX_WEEKLY_ALLOWANCE_MINUTES, type FitnessEntry } from '@/domain/fitness/fitness';
+import { MAXIMUM_WEEKLY_ALLOWANCE_MINUTES, type FitnessEntry } from '@/domain/fitness/fitness';
 import { useToday } from '@/store/clock';
 import { createId } from '@/store/create-id';
 import { fitnessRecord, setWeeklyAllowance, useFitnessWeek } from '@/store/trackers/fitness';
@@ -52,7 +52,7 @@ export function FitnessTrackerScreen() {
           label="Weekly allowance"
           value={allowanceMinutes}
           minimum={ALLOWANCE_INCREMENT_MINUTES}
-          maximum={MAX_WEEKLY_ALLOWANCE_MINUTES}
+          maximum={MAXIMUM_WEEKLY_ALLOWANCE_MINUTES}
           increment={ALLOWANCE_INCREMENT_MINUTES}
           formatValue={formatMinutes}
           onChange={setWeeklyAllowance}

@@ -5,7 +5,7 @@ import { Card, Notice, NumberField, SelectField } from '@/components/ui';
 import type { CivilDate } from '@/domain/dates/civil-date';
 import { getPayPeriodStart } from '@/domain/dates/pay-periods';
 import { getAccrualTier, getNextAccrualTier, type LeaveContext } from '@/domain/leave/accrual';
-import { MAX_BALANCE_HOURS } from '@/domain/leave/leave-settings';
+import { MAXIMUM_BALANCE_HOURS } from '@/domain/leave/leave-settings';
 import { useToday } from '@/store/clock';
 import { updateProfile, useProfile } from '@/store/profile';
 import { updateLeaveSettings } from '@/store/trackers/leave';
@@ -68,7 +68,7 @@ export function AccrualSettings({
         unit="hours"
         placeholder={String(standard)}
         value={settings.ceilingHours ?? 0}
-        maximum={MAX_BALANCE_HOURS}
+        maximum={MAXIMUM_BALANCE_HOURS}
         validate={(hours) =>
           hours > 0 && hours < standard ? `The ceiling is at least ${standard} hours.` : undefined
         }

@@ -10,7 +10,11 @@ import {
 } from '@/components/ui';
 import type { CivilDate } from '@/domain/dates/civil-date';
 import { getPayPeriod } from '@/domain/dates/pay-periods';
-import { getPeriodEndOnOrBefore, MAX_BALANCE_HOURS, MIN_BALANCE_HOURS } from '@/domain/leave/leave-settings';
+import {
+  getPeriodEndOnOrBefore,
+  MAXIMUM_BALANCE_HOURS,
+  MINIMUM_BALANCE_HOURS,
+} from '@/domain/leave/leave-settings';
 import { playSuccessHaptic } from '@/services/haptics';
 import { useToday } from '@/store/clock';
 import { leaveRecord, setLeaveBalances, updateLeaveSettings } from '@/store/trackers/leave';
@@ -21,7 +25,7 @@ export interface BalanceDraft {
   sickHours: number;
 }
 
-const HOURS_FIELD_PROPS = { unit: 'hours', minimum: MIN_BALANCE_HOURS, maximum: MAX_BALANCE_HOURS };
+const HOURS_FIELD_PROPS = { unit: 'hours', minimum: MINIMUM_BALANCE_HOURS, maximum: MAXIMUM_BALANCE_HOURS };
 
 function validatePeriodEnd(date: CivilDate): string | undefined {
   if (getPeriodEndOnOrBefore(date) === date) return undefined;

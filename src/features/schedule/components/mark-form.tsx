@@ -16,13 +16,13 @@ import { addDays } from '@/domain/dates/civil-date';
 import {
   isLeaveKind,
   MARK_KINDS,
-  MAX_NOTE_LENGTH,
+  MAXIMUM_NOTE_LENGTH,
   type DayMark,
   type LeaveKind,
   type MarkKind,
 } from '@/domain/schedule/day-mark';
 import { planMarks, type MarkPlanError, type MarkRequest } from '@/domain/schedule/plan-marks';
-import { MAX_SHIFT_HOURS } from '@/domain/schedule/wheel';
+import { MAXIMUM_SHIFT_HOURS } from '@/domain/schedule/wheel';
 import type { WorkCalendar } from '@/domain/schedule/work-calendar';
 import { useToday } from '@/store/clock';
 import { useLeaveBalances } from '@/store/trackers/leave';
@@ -44,7 +44,7 @@ function describeError(error: MarkPlanError): string {
     case 'hours_not_positive':
       return 'Enter more than 0 hours.';
     case 'hours_above_day':
-      return `A day has only ${MAX_SHIFT_HOURS} hours.`;
+      return `A day has only ${MAXIMUM_SHIFT_HOURS} hours.`;
     case 'hours_above_schedule':
       return `Your schedule leaves room for ${formatHours(error.availableHours)} at most. Enter that or less.`;
     case 'no_workdays':
@@ -121,7 +121,7 @@ export function MarkForm({ calendar, request, onChange, onSave, onCancel }: Mark
           label={`${kind === 'short' ? 'Hours worked' : 'Hours'}${isRange ? ' each day' : ''}`}
           value={request.hours ?? 0}
           placeholder={firstDayHours === undefined ? 'As scheduled' : `${firstDayHours}, as scheduled`}
-          maximum={MAX_SHIFT_HOURS}
+          maximum={MAXIMUM_SHIFT_HOURS}
           onChange={(hours) => onChange({ hours: hours || null })}
           onErrorChange={trackField('hours')}
         />
@@ -130,7 +130,7 @@ export function MarkForm({ calendar, request, onChange, onSave, onCancel }: Mark
         label={kind === 'holiday' ? 'Holiday name' : 'Note'}
         value={request.note}
         placeholder="Optional"
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAXIMUM_NOTE_LENGTH}
         onChangeText={(note) => onChange({ note })}
       />
       {'error' in plan && <Notice tone="warning" message={describeError(plan.error)} />}

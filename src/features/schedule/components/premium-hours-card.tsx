@@ -10,7 +10,7 @@ import {
   getExcessHours,
   getPremiumHours,
   hasFirefighterTours,
-  MAX_PREMIUM_SHIFT_HOURS,
+  MAXIMUM_PREMIUM_SHIFT_HOURS,
 } from '@/domain/schedule/premium-hours';
 import type { WorkCalendar } from '@/domain/schedule/work-calendar';
 import { getFederalRules } from '@/domain/tables/selectors';
@@ -62,7 +62,7 @@ export function PremiumHoursCard({ calendar }: { calendar: WorkCalendar }) {
       )}
       {isFirefighterPattern && (
         <Footnote>
-          {`Shifts over ${MAX_PREMIUM_SHIFT_HOURS} hours are left out: firefighters on 24-hour tours have their own pay rules.`}
+          {`Shifts over ${MAXIMUM_PREMIUM_SHIFT_HOURS} hours are left out: firefighters on 24-hour tours have their own pay rules.`}
         </Footnote>
       )}
     </>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Card, CardHeader, NumberField, Row, Text } from '@/components/ui';
-import { MAX_BALANCE_HOURS, MIN_BALANCE_HOURS } from '@/domain/leave/leave-settings';
+import { MAXIMUM_BALANCE_HOURS, MINIMUM_BALANCE_HOURS } from '@/domain/leave/leave-settings';
 import { validateExtraHours, type ExtraHours } from '@/domain/pay/extra-hours';
 import { resolveExtraHours } from '@/domain/statement/compare-statement';
 import { useScheduledHours } from '@/store/statements/comparison';
@@ -26,8 +26,8 @@ export function LeaveFields({ form: { draft, changeField, trackField } }: Statem
             unit="h"
             placeholder={draft.leave[name] === 0 ? '0' : 'Optional'}
             value={draft.leave[name] ?? 0}
-            minimum={MIN_BALANCE_HOURS}
-            maximum={MAX_BALANCE_HOURS}
+            minimum={MINIMUM_BALANCE_HOURS}
+            maximum={MAXIMUM_BALANCE_HOURS}
             onChange={(hours) => changeField(`leave.${name}`, hours || undefined)}
             onErrorChange={trackField(name)}
             style={styles.field}

@@ -16,9 +16,9 @@ import {
 import { parseTime } from '@/domain/input/parse-time';
 import {
   isBuiltInShiftCode,
-  MAX_NAME_LENGTH,
-  MAX_SHIFT_CODE_LENGTH,
-  MAX_SHIFT_HOURS,
+  MAXIMUM_NAME_LENGTH,
+  MAXIMUM_SHIFT_CODE_LENGTH,
+  MAXIMUM_SHIFT_HOURS,
   SHIFT_COLORS,
   shiftSchema,
   type Shift,
@@ -67,7 +67,7 @@ export function ShiftForm({ draft, usedCodes, onChange, onSave, onDelete }: Shif
         label="Shift name"
         placeholder="For example, Swing"
         value={draft.name}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAXIMUM_NAME_LENGTH}
         error={getFieldError(visibleError, 'name')}
         onChangeText={(name) => onChange({ name })}
       />
@@ -78,7 +78,7 @@ export function ShiftForm({ draft, usedCodes, onChange, onSave, onDelete }: Shif
           autoCapitalize="characters"
           autoCorrect={false}
           value={draft.code}
-          maxLength={MAX_SHIFT_CODE_LENGTH}
+          maxLength={MAXIMUM_SHIFT_CODE_LENGTH}
           error={isDuplicate ? WHEEL_ERRORS.code_duplicate : getFieldError(visibleError, 'code')}
           onChangeText={(code) => onChange({ code })}
         />
@@ -103,7 +103,7 @@ export function ShiftForm({ draft, usedCodes, onChange, onSave, onDelete }: Shif
             unit="hours"
             value={draft.hours}
             maximum={Infinity}
-            validate={(hours) => (hours > MAX_SHIFT_HOURS ? WHEEL_ERRORS.hours_above_day : undefined)}
+            validate={(hours) => (hours > MAXIMUM_SHIFT_HOURS ? WHEEL_ERRORS.hours_above_day : undefined)}
             error={getFieldError(visibleError, 'hours')}
             onChange={(hours) => onChange({ hours })}
             onErrorChange={trackField('hours')}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatShiftTimes, formatShortHours, SHIFT_TONES } from '@/components/calendar/schedule-text';
 import { ListGroup, ListRow, Sheet, showToast, Text, useSheetDraft } from '@/components/ui';
 import {
-  MAX_SHIFT_COUNT,
+  MAXIMUM_SHIFT_COUNT,
   MINUTES_PER_HOUR,
   removeShift,
   upsertShift,
@@ -72,7 +72,7 @@ export function ShiftList({
             onPress={() => sheet.open(shift.code, { ...shift, previousCode: shift.code })}
           />
         ))}
-        {shifts.length < MAX_SHIFT_COUNT && (
+        {shifts.length < MAXIMUM_SHIFT_COUNT && (
           <ListRow icon="add" title="Add a shift" onPress={() => sheet.open('new', NEW_SHIFT)} />
         )}
       </ListGroup>

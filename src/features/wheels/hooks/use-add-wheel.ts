@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { showToast } from '@/components/ui';
-import { MAX_WHEEL_COUNT } from '@/domain/schedule/wheel';
+import { MAXIMUM_WHEEL_COUNT } from '@/domain/schedule/wheel';
 import { wheelsRecord } from '@/store/schedule/schedule';
 
 import { WHEEL_LIMIT_MESSAGE } from '../wheel-errors';
@@ -10,7 +10,7 @@ import { WHEEL_LIMIT_MESSAGE } from '../wheel-errors';
 export function useAddWheel(): (copiedWheelId?: string) => void {
   const navigation = useNavigation();
   return (copiedWheelId) => {
-    if (wheelsRecord.getValue().length >= MAX_WHEEL_COUNT) showToast(WHEEL_LIMIT_MESSAGE);
+    if (wheelsRecord.getValue().length >= MAXIMUM_WHEEL_COUNT) showToast(WHEEL_LIMIT_MESSAGE);
     else navigation.navigate('WheelEditor', { copiedWheelId });
   };
 }

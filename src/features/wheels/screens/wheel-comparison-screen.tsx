@@ -21,7 +21,7 @@ import {
 } from '@/components/ui';
 import type { CivilDate } from '@/domain/dates/civil-date';
 import { createWheelPattern, type Pattern } from '@/domain/schedule/pattern';
-import { MAX_PREMIUM_SHIFT_HOURS } from '@/domain/schedule/premium-hours';
+import { MAXIMUM_PREMIUM_SHIFT_HOURS } from '@/domain/schedule/premium-hours';
 import { listCommonDaysOff } from '@/domain/schedule/wheel-summary';
 import { useToday } from '@/store/clock';
 import { wheelsRecord } from '@/store/schedule/schedule';
@@ -47,7 +47,7 @@ const ASSUMPTIONS = [
   'The most weekends off, holidays off and premium pay are in green.',
   'A weekend is off when no shift starts on Saturday or Sunday. A night shift has at least half its hours between 6 PM and 6 AM.',
   'Premium pay is night, Sunday and holiday pay before tax, at your current grade, step and locality, within the pay cap. It leaves out overtime.',
-  `Shifts over ${MAX_PREMIUM_SHIFT_HOURS} hours show n/a: firefighters on 24-hour tours have their own pay rules.`,
+  `Shifts over ${MAXIMUM_PREMIUM_SHIFT_HOURS} hours show n/a: firefighters on 24-hour tours have their own pay rules.`,
 ];
 
 function describeCommonDaysOff(patterns: readonly Pattern[], today: CivilDate): string {

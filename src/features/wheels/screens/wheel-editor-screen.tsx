@@ -19,7 +19,7 @@ import {
   useFieldErrors,
 } from '@/components/ui';
 import { countDaysBetween } from '@/domain/dates/civil-date';
-import { MAX_CYCLE_LENGTH, MAX_NAME_LENGTH, offsetWheel, wheelSchema } from '@/domain/schedule/wheel';
+import { MAXIMUM_CYCLE_LENGTH, MAXIMUM_NAME_LENGTH, offsetWheel, wheelSchema } from '@/domain/schedule/wheel';
 import { playSuccessHaptic } from '@/services/haptics';
 import { wheelsRecord } from '@/store/schedule/schedule';
 import { saveWheel, selectWheel, useWheelIdInUse } from '@/store/schedule/wheels';
@@ -33,7 +33,7 @@ import { getFieldError, WHEEL_ERRORS, WHEEL_LIMIT_MESSAGE } from '../wheel-error
 
 function validateCycleLength(dayCount: number): string | undefined {
   if (dayCount < 1) return 'A cycle needs at least 1 day.';
-  return dayCount > MAX_CYCLE_LENGTH ? WHEEL_ERRORS.cycle_too_long : undefined;
+  return dayCount > MAXIMUM_CYCLE_LENGTH ? WHEEL_ERRORS.cycle_too_long : undefined;
 }
 
 function describeOffset(offsetDays: number): string {
@@ -87,7 +87,7 @@ export function WheelEditorScreen() {
         <TextField
           label="Wheel name"
           value={draft.name}
-          maxLength={MAX_NAME_LENGTH}
+          maxLength={MAXIMUM_NAME_LENGTH}
           selectTextOnFocus
           error={nameError}
           onChangeText={(name) => updateDraft({ name })}

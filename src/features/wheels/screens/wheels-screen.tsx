@@ -20,7 +20,7 @@ import {
   Text,
 } from '@/components/ui';
 import { createWheelPattern, getHoursPerPayPeriod } from '@/domain/schedule/pattern';
-import { MAX_WHEEL_COUNT, type Wheel } from '@/domain/schedule/wheel';
+import { MAXIMUM_WHEEL_COUNT, type Wheel } from '@/domain/schedule/wheel';
 import { wheelsRecord } from '@/store/schedule/schedule';
 import { deleteWheel, selectWheel, useWheelIdInUse } from '@/store/schedule/wheels';
 
@@ -99,8 +99,8 @@ export function WheelsScreen() {
         />
       }
     >
-      {wheels.length >= MAX_WHEEL_COUNT && <Notice tone="neutral" message={WHEEL_LIMIT_MESSAGE} />}
-      <SectionHeader title={`${wheels.length} of ${MAX_WHEEL_COUNT} wheels`} />
+      {wheels.length >= MAXIMUM_WHEEL_COUNT && <Notice tone="neutral" message={WHEEL_LIMIT_MESSAGE} />}
+      <SectionHeader title={`${wheels.length} of ${MAXIMUM_WHEEL_COUNT} wheels`} />
       {wheels.map((wheel) => (
         <WheelCard
           key={wheel.id}
