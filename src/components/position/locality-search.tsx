@@ -74,9 +74,9 @@ export function LocalitySearch({
       {error && <Notice tone="danger" message={error} />}
       {options.length > 0 && (
         <ListGroup>
-          {options.map((option) => (
+          {options.map((option, index) => (
             <ListRow
-              key={option.key}
+              key={index}
               title={option.title}
               subtitle={option.subtitle}
               value={formatPercent(option.locality.percent)}

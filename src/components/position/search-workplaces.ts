@@ -11,7 +11,6 @@ const MAXIMUM_PLACE_COUNT = 10;
 const MINIMUM_AREA_QUERY_LENGTH = 3;
 
 export interface WorkplaceOption extends Workplace {
-  key: string;
   title: string;
   subtitle: string;
 }
@@ -28,7 +27,6 @@ function listPlaceOptions(payTable: PayTable, place: Place, hasNamesake: boolean
   );
   const showsCounty = kind !== 'county' && (hasNamesake || distinctCandidates.length > 1);
   return distinctCandidates.map(({ town, county, locality }) => ({
-    key: [zipCode, kind, name, county.fips].join(':'),
     title: [`${name}, ${stateCode}`, zipCode].filter(Boolean).join(' '),
     subtitle: [showsCounty && county.name, getLocalityName(locality)].filter(Boolean).join(' · '),
     locality,
@@ -41,7 +39,7 @@ function toAreaOption(locality: Locality): WorkplaceOption {
     locality.code === REST_OF_US_CODE
       ? 'Everywhere outside the other areas'
       : (locality.name.split(', ')[1] ?? 'Whole state');
-  return { key: locality.code, title: getLocalityName(locality), subtitle, locality };
+  return { title: getLocalityName(locality), subtitle, locality };
 }
 
 /** Every locality pay area: Rest of US first, then by name. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, Dot, ListGroup, Row, Text, useIsLargeText } from '@/components/ui';
+import { Column, Deferred, Dot, ListGroup, Row, Text, useIsLargeText } from '@/components/ui';
 import { spacing, type ColorName, type Tone } from '@/theme';
 
 export interface TableRow {
@@ -24,65 +24,67 @@ export function ComparisonTable({ columns, rows }: ComparisonTableProps) {
   const cellStyle = isStacked ? styles.stackedCell : styles.cell;
   const align = isStacked ? 'center' : 'right';
   return (
-    <ListGroup>
-      <Row aria-hidden gap={spacing.sm} justify="flex-end" align="flex-end" style={styles.row}>
-        {columns.map((column, index) => (
-          <Text
-            key={index}
-            variant="label"
-            weight="semibold"
-            color="textMuted"
-            align={align}
-            style={cellStyle}
-          >
-            {column}
-          </Text>
-        ))}
-      </Row>
-      {rows.map(({ label, values, note, tone, isTotal }) => (
-        <Row
-          key={label}
-          accessible
-          role="group"
-          aria-label={[label, ...values.map((value, index) => `${columns[index]} ${value}`), note?.text]
-            .filter(Boolean)
-            .join(', ')}
-          wrap={isStacked}
-          gap={spacing.sm}
-          style={styles.row}
-        >
-          <Column gap={0} fill={!isStacked} style={isStacked && styles.stackedLabel}>
-            <Row gap={6}>
-              {tone && <Dot tone={tone} />}
-              <Text
-                variant="caption"
-                weight={isTotal ? 'semibold' : 'regular'}
-                color={isStacked && !isTotal ? 'textMuted' : 'text'}
-                style={styles.label}
-              >
-                {label}
-              </Text>
-            </Row>
-            {note && (
-              <Text variant="label" color={note.color} style={tone && styles.indentedNote}>
-                {note.text}
-              </Text>
-            )}
-          </Column>
-          {values.map((value, index) => (
+    <Deferred>
+      <ListGroup>
+        <Row aria-hidden gap={spacing.sm} justify="flex-end" align="flex-end" style={styles.row}>
+          {columns.map((column, index) => (
             <Text
               key={index}
-              variant="caption"
-              weight={isTotal ? 'bold' : 'medium'}
+              variant="label"
+              weight="semibold"
+              color="textMuted"
               align={align}
               style={cellStyle}
             >
-              {value}
+              {column}
             </Text>
           ))}
         </Row>
-      ))}
-    </ListGroup>
+        {rows.map(({ label, values, note, tone, isTotal }) => (
+          <Row
+            key={label}
+            accessible
+            role="group"
+            aria-label={[label, ...values.map((value, index) => `${columns[index]} ${value}`), note?.text]
+              .filter(Boolean)
+              .join(', ')}
+            wrap={isStacked}
+            gap={spacing.sm}
+            style={styles.row}
+          >
+            <Column gap={0} fill={!isStacked} style={isStacked && styles.stackedLabel}>
+              <Row gap={6}>
+                {tone && <Dot tone={tone} />}
+                <Text
+                  variant="caption"
+                  weight={isTotal ? 'semibold' : 'regular'}
+                  color={isStacked && !isTotal ? 'textMuted' : 'text'}
+                  style={styles.label}
+                >
+                  {label}
+                </Text>
+              </Row>
+              {note && (
+                <Text variant="label" color={note.color} style={tone && styles.indentedNote}>
+                  {note.text}
+                </Text>
+              )}
+            </Column>
+            {values.map((value, index) => (
+              <Text
+                key={index}
+                variant="caption"
+                weight={isTotal ? 'bold' : 'medium'}
+                align={align}
+                style={cellStyle}
+              >
+                {value}
+              </Text>
+            ))}
+          </Row>
+        ))}
+      </ListGroup>
+    </Deferred>
   );
 }
 

@@ -9,8 +9,20 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
+const stackStyles = new Map<string, ViewStyle>();
+
+/** The app uses few distinct layouts, so each one's style is created once. */
+function getStackStyle(stack: ViewStyle): ViewStyle {
+  const key = Object.values(stack).join();
+  const style = stackStyles.get(key) ?? StyleSheet.create({ stack }).stack;
+  stackStyles.set(key, style);
+  return style;
+}
+
 export function Column({ gap = spacing.md, align, fill, style, ...viewProps }: StackProps) {
-  return <View {...viewProps} style={[{ gap, alignItems: align }, fill && styles.fill, style]} />;
+  return (
+    <View {...viewProps} style={[getStackStyle({ gap, alignItems: align }), fill && styles.fill, style]} />
+  );
 }
 
 interface RowProps extends StackProps {
@@ -18,14 +30,23 @@ interface RowProps extends StackProps {
   wrap?: boolean;
 }
 
-export function Row({ align = 'center', justify, wrap, style, ...stackProps }: RowProps) {
-  return (
-    <Column
-      {...stackProps}
-      align={align}
-      style={[{ flexDirection: 'row', justifyContent: justify, flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+export function Row({
+  gap = spacing.md,
+  align = 'center',
+  justify,
+  wrap,
+  fill,
+  style,
+  ...viewProps
+}: RowProps) {
+  const rowStyle = getStackStyle({
+    gap,
+    alignItems: align,
+    flexDirection: 'row',
+    justifyContent: justify,
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+  });
+  return <View {...viewProps} style={[rowStyle, fill && styles.fill, style]} />;
 }
 
 const LARGE_FONT_SCALE = 1.35;

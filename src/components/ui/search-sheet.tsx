@@ -41,7 +41,8 @@ function SearchList<Value>({
       />
       <BottomSheetFlatList<SelectOption<Value>>
         data={searchOptions(query)}
-        keyExtractor={(option) => String(option.value)}
+        // Index keys let a keystroke update the rows instead of replacing them.
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item: option }) => (
           <RadioRow
             title={option.label}

@@ -9,9 +9,9 @@ import {
 } from 'react-native';
 
 import {
+  createStyles,
   fontFamilies,
   typography,
-  useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
@@ -21,7 +21,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
-  align?: TextStyle['textAlign'];
+  align?: keyof typeof alignStyles;
   ref?: Ref<NativeText>;
 }
 
@@ -29,7 +29,21 @@ export interface TextProps extends NativeTextProps {
 const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = { amount: 1.2, title: 1.4, figure: 1.6 };
 const DEFAULT_MAXIMUM_FONT_SCALE = 2;
 
-const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
+function mapToStyles<Name extends string>(values: Record<Name, string>, property: 'color' | 'fontFamily') {
+  const entries = Object.entries<string>(values).map(([name, value]) => [name, { [property]: value }]);
+  return Object.fromEntries(entries) as Record<Name, TextStyle>;
+}
+
+// Text is the most numerous element, so each of its styles is created once.
+const useColorStyles = createStyles((colors) => mapToStyles(colors, 'color'));
+const variantStyles = StyleSheet.create(typography);
+const weightStyles = StyleSheet.create(mapToStyles(fontFamilies, 'fontFamily'));
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const styles = StyleSheet.create({ tabularDigits: { fontVariant: ['tabular-nums'] } });
 
 /** Inter's tabular feature also widens hyphens and colons, so it applies only to text that is a figure. */
 const FIGURE_PATTERN = /^[\s\d$%+−×÷=.,hkM]+$/;
@@ -47,15 +61,16 @@ export function Text({
   maxFontSizeMultiplier,
   ...textProps
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const { children } = textProps;
   const isFigure =
     typeof children === 'number' || (typeof children === 'string' && FIGURE_PATTERN.test(children));
   const textStyle = [
-    typography[variant],
-    { color: colors[color], textAlign: align },
-    isFigure && TABULAR_DIGITS,
-    weight && { fontFamily: fontFamilies[weight] },
+    variantStyles[variant],
+    colorStyles[color],
+    align && alignStyles[align],
+    isFigure && styles.tabularDigits,
+    weight && weightStyles[weight],
     style,
   ];
   const maximumScale = maxFontSizeMultiplier ?? MAXIMUM_FONT_SCALES[variant] ?? DEFAULT_MAXIMUM_FONT_SCALE;

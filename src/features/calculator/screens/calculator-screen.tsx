@@ -5,7 +5,7 @@ import { formatMoney } from '@/components/format';
 import { PaycheckNotices } from '@/components/pay-summary/paycheck-notices';
 import { ExplanationSheet, type EditTarget, type Explanation } from '@/components/paycheck';
 import { PositionEditor } from '@/components/position/position-editor';
-import { IconButton, Screen, SelectButton } from '@/components/ui';
+import { Deferred, IconButton, Screen, SelectButton } from '@/components/ui';
 import type { TaxLocation } from '@/domain/tax/tax-location';
 import { updateProfile } from '@/store/profile';
 
@@ -79,7 +79,9 @@ export function CalculatorScreen() {
       </PositionEditor>
       {!isProfileJob && <TrialNotice job={job} />}
       <PaycheckNotices job={job} paycheck={paycheck} onChangeTaxLocation={fillLocalTaxGap} />
-      <PayBreakdown calculation={calculation} period={period} onExplain={setExplanation} />
+      <Deferred>
+        <PayBreakdown calculation={calculation} period={period} onExplain={setExplanation} />
+      </Deferred>
       <CalculatorLinks calculation={calculation} />
       <ExtraHoursSheet
         isOpen={isEditingHours}

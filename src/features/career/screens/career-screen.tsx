@@ -7,7 +7,7 @@ import {
   FullPerformanceField,
   YearlyRaiseField,
 } from '@/components/tools';
-import { AdaptiveRow, IconButton, Notice, Screen, SectionHeader } from '@/components/ui';
+import { AdaptiveRow, Deferred, IconButton, Notice, Screen, SectionHeader } from '@/components/ui';
 import { MAXIMUM_STEP } from '@/domain/tables/pay-table-schema';
 import { useCareer } from '@/store/planning/career';
 import { updateProfile, useProfile } from '@/store/profile';
@@ -52,9 +52,13 @@ export function CareerScreen() {
         />
       )}
       <SectionHeader title="Timeline" />
-      <Timeline career={career} />
+      <Deferred>
+        <Timeline career={career} />
+      </Deferred>
       <SectionHeader title="Total earnings before tax" />
-      <EarningsCard career={career} />
+      <Deferred>
+        <EarningsCard career={career} />
+      </Deferred>
       <Assumptions
         items={[
           describeYearlyRaise(career.yearlyRaisePercent, career.payTable.year),

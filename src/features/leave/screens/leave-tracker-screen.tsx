@@ -5,6 +5,7 @@ import { formatHours, formatShortHours, MARK_STYLES } from '@/components/calenda
 import { formatDate } from '@/components/format';
 import {
   Card,
+  Deferred,
   EmptyState,
   ListGroup,
   ListRow,
@@ -105,7 +106,9 @@ export function LeaveTrackerScreen() {
           )}
           <FutureBalanceCard />
           <SectionHeader title="By pay period" />
-          <LedgerCard context={context} kind={kind} />
+          <Deferred>
+            <LedgerCard context={context} kind={kind} />
+          </Deferred>
           <SectionHeader title="Your details" />
           <ListGroup>
             <ListRow

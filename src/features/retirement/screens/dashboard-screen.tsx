@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { formatDate, formatDollars, formatPercent } from '@/components/format';
 import { ArithmeticDisclosure, Assumptions } from '@/components/tools';
-import { AdaptiveRow, Card, Notice, Screen, SectionHeader } from '@/components/ui';
+import { AdaptiveRow, Card, Deferred, Notice, Screen, SectionHeader } from '@/components/ui';
 import { calculateSteadyPay } from '@/domain/comparison/steady-pay';
 import { getMonthlyAverage } from '@/domain/paycheck/pay-year';
 import type { RetirementOutlook } from '@/domain/retirement/outlook';
@@ -67,7 +67,9 @@ function Dashboard({ outlook }: { outlook: RetirementOutlook }) {
         <PercentField name="withdrawalPercent" />
         <FactsRow outlook={outlook} />
       </Card>
-      <MilestoneTable outlook={outlook} />
+      <Deferred>
+        <MilestoneTable outlook={outlook} />
+      </Deferred>
       {firstIncome && (
         <ArithmeticDisclosure
           rows={[

@@ -1,0 +1,6 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+/** Updates `children` just after the rest of the screen, so that details never delay a keystroke or the answer. */
+export function Deferred({ children }: { children: ReactNode }) {
+  return useDeferredValue(children);
+}
