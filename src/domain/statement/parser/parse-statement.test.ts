@@ -130,7 +130,7 @@ describe.each(SAMPLE_LAYOUTS)('$name', ({ pages, layout }) => {
     const expected = parseStatement(textPages, TODAY);
 
     fc.assert(
-      fc.property(fc.tuple(...textPages.map(shuffle)), (shuffledPages) => {
+      fc.property(fc.tuple(...textPages.map(shuffleValues)), (shuffledPages) => {
         expect(parseStatement(shuffledPages, TODAY)).toEqual(expected);
       }),
       { ...PROPERTY_OPTIONS, numRuns: 20 },
