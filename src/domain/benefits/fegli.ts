@@ -1,11 +1,9 @@
 import { countFullYearsBetween, type CivilDate } from '../dates/civil-date';
-import { toCents, roundCents, type Cents } from '../money/cents';
+import { roundCents, THOUSAND_DOLLARS, toCents, type Cents } from '../money/cents';
 import type { AgeBands, FederalRules } from '../tables/federal-rules-schema';
 import { selectRow } from '../tables/selectors';
 
 type FegliRules = FederalRules['fegli'];
-
-const THOUSAND_DOLLARS = 1000_00;
 
 export interface FegliCost {
   /** For Option C, the coverage of a spouse. */

@@ -1,12 +1,11 @@
 import { calculateAgencyContributions, getAgeAtYearEnd, getTspAnnualLimit } from '../benefits/tsp';
 import { getRetirementPayRate } from '../career/career-pay';
-import { countFullYearsBetween, getYear, type CivilDate } from '../dates/civil-date';
+import { countFullYearsBetween, getYear, MONTHS_PER_YEAR, type CivilDate } from '../dates/civil-date';
 import { listHolidays } from '../dates/holidays';
 import { roundCents, roundToWholeDollars, ZERO_CENTS, type Cents } from '../money/cents';
 import { findLine, sumLines, type PayInputs } from '../paycheck/paycheck';
 import { splitLikeElection } from '../paycheck/paycheck-sequence';
 import { MULTIPLIER_SERVICE_YEARS } from '../retirement/annuity-formula';
-import { MONTHS_PER_YEAR } from '../retirement/service';
 import { getFederalRules, getPayTable, selectRow } from '../tables/selectors';
 import { calculateAnnualTax } from '../tax/annual-tax';
 import type { PrivateOffer } from './comparison-settings';

@@ -11,6 +11,7 @@ export type CivilDate = string;
 export type DayIndex = number;
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 export const SUNDAY = 0;
 export const SATURDAY = 6;
 
@@ -83,7 +84,7 @@ export function addMonths(date: CivilDate, monthCount: number): CivilDate {
 }
 
 export function addYears(date: CivilDate, yearCount: number): CivilDate {
-  return addMonths(date, yearCount * 12);
+  return addMonths(date, yearCount * MONTHS_PER_YEAR);
 }
 
 /** Completed years from `startDate` to `endDate`, such as an age. */
@@ -94,6 +95,7 @@ export function countFullYearsBetween(startDate: CivilDate, endDate: CivilDate):
 
 /** Completed months from `startDate` to `endDate`. */
 export function countFullMonthsBetween(startDate: CivilDate, endDate: CivilDate): number {
-  const monthCount = (getYear(endDate) - getYear(startDate)) * 12 + getMonth(endDate) - getMonth(startDate);
+  const monthCount =
+    (getYear(endDate) - getYear(startDate)) * MONTHS_PER_YEAR + getMonth(endDate) - getMonth(startDate);
   return getDayOfMonth(endDate) < getDayOfMonth(startDate) ? monthCount - 1 : monthCount;
 }

@@ -6,6 +6,7 @@ export const centsSchema = z.int().brand<'Cents'>();
 export type Cents = z.infer<typeof centsSchema>;
 
 export const ZERO_CENTS = 0 as Cents;
+export const THOUSAND_DOLLARS = 1000_00 as Cents;
 
 /** Exceeds the binary floating-point error of a product, and is below the resolution of a six-decimal rate. */
 const ROUNDING_EPSILON = 1e-7;

@@ -1,12 +1,10 @@
-import type { CivilDate } from '../dates/civil-date';
+import { MONTHS_PER_YEAR, type CivilDate } from '../dates/civil-date';
 import { listPaydays } from '../dates/pay-dates';
 import { roundCents, sumCents, ZERO_CENTS, type Cents } from '../money/cents';
 import type { DeductionCategory, PaycheckLine } from './lines';
 import { explainNetChange, type NetChange } from './net-changes';
 import type { Paycheck, PayInputs } from './paycheck';
 import { calculatePaycheckSequence, type DatedExtraHours } from './paycheck-sequence';
-
-const MONTHS_PER_YEAR = 12;
 
 export interface LineTotal {
   /** The line of the first paycheck that has it. */

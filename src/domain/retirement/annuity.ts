@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { countFullMonthsBetween, countFullYearsBetween, type CivilDate } from '../dates/civil-date';
+import {
+  countFullMonthsBetween,
+  countFullYearsBetween,
+  MONTHS_PER_YEAR,
+  type CivilDate,
+} from '../dates/civil-date';
 import { getLaterDate, getStartOfNextMonth } from '../dates/date-bounds';
 import { roundCents, subtractCents, type Cents } from '../money/cents';
 import type { FederalRules } from '../tables/federal-rules-schema';
@@ -18,7 +23,6 @@ import {
   addServiceLengths,
   getServiceLength,
   getSickLeaveCredit,
-  MONTHS_PER_YEAR,
   toServiceYears,
   type ServiceLength,
 } from './service';

@@ -1,13 +1,13 @@
 import { getSalaryOn } from '../career/career-pay';
 import { calculateEarnings } from '../career/salary-path';
-import { countFullMonthsBetween, type CivilDate } from '../dates/civil-date';
+import { countFullMonthsBetween, MONTHS_PER_YEAR, type CivilDate } from '../dates/civil-date';
 import { toCents, roundCents, type Cents } from '../money/cents';
 import type { Annuity } from './annuity';
 import { getEligibility, type Eligibility } from './eligibility';
 import { estimateLumpSumTax, type LumpSumTax } from './lump-sum-tax';
 import { estimateAnnuity, resolveSeparationDate, type RetirementOutlook } from './outlook';
 import { calculateSeparationIncentive, type SeparationIncentive } from './separation-incentive';
-import { getServiceLength, MONTHS_PER_YEAR, toServiceYears } from './service';
+import { getServiceLength, toServiceYears } from './service';
 
 export const FINAL_PROJECTED_AGE = 95;
 

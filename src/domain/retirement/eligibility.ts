@@ -1,8 +1,8 @@
-import { addMonths, getYear, type CivilDate } from '../dates/civil-date';
+import { addMonths, getYear, MONTHS_PER_YEAR, type CivilDate } from '../dates/civil-date';
 import { getAnniversary, getLaterDate } from '../dates/date-bounds';
 import type { FederalRules } from '../tables/federal-rules-schema';
 import { selectRow } from '../tables/selectors';
-import { getServiceCompletionDate, MONTHS_PER_YEAR } from './service';
+import { getServiceCompletionDate } from './service';
 
 /** The age of an unreduced annuity with any vested service, of the first COLA, and at which the supplement ends. */
 export const FULL_RETIREMENT_AGE = 62;

@@ -4,6 +4,7 @@ import {
   createCivilDate,
   getMonth,
   getYear,
+  MONTHS_PER_YEAR,
   type CivilDate,
 } from '../dates/civil-date';
 import { getLaterDate, getStartOfNextMonth } from '../dates/date-bounds';
@@ -14,7 +15,6 @@ import { getColaPercent } from './cola';
 import { FINAL_PROJECTED_AGE } from './early-retirement';
 import { FULL_RETIREMENT_AGE, getDateAtAge, type Requirement } from './eligibility';
 import { estimateAnnuity, type RetirementOutlook } from './outlook';
-import { MONTHS_PER_YEAR } from './service';
 import { projectTspBalance } from './tsp-projection';
 
 /** Separation in or after the year of this birthday allows withdrawals without a penalty (26 U.S.C. 72(t)). */

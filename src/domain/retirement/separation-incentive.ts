@@ -1,6 +1,6 @@
+import { MONTHS_PER_YEAR } from '../dates/civil-date';
 import { roundCents, subtractCents, type Cents } from '../money/cents';
 import type { FederalRules } from '../tables/federal-rules-schema';
-import { MONTHS_PER_YEAR } from './service';
 
 // The severance formula of 5 U.S.C. 5595(c).
 const MONTHS_PER_QUARTER = 3;

@@ -1,7 +1,12 @@
-import { addDays, getDayOfMonth, getMonth, getYear, type CivilDate } from '../dates/civil-date';
+import {
+  addDays,
+  getDayOfMonth,
+  getMonth,
+  getYear,
+  MONTHS_PER_YEAR,
+  type CivilDate,
+} from '../dates/civil-date';
 import { getAnniversary } from '../dates/date-bounds';
-
-export const MONTHS_PER_YEAR = 12;
 
 // OPM counts service in months of 30 days.
 const DAYS_PER_SERVICE_MONTH = 30;

@@ -1,10 +1,8 @@
-import { toCents, roundCents, ZERO_CENTS, type Cents } from '../money/cents';
+import { roundCents, THOUSAND_DOLLARS, toCents, ZERO_CENTS, type Cents } from '../money/cents';
 import type { W4 } from '../profile/deductions';
 import type { FilingStatus } from '../tables/common-schemas';
 import type { FederalRules } from '../tables/federal-rules-schema';
 import { applyBrackets } from './brackets';
-
-const THOUSAND_DOLLARS = 1000_00;
 
 export interface FederalWithholding {
   periodCount: number;

@@ -2,9 +2,9 @@ import { clamp } from '@/components/charts';
 import { formatCount, formatDate } from '@/components/format';
 import { ToolHero } from '@/components/tools';
 import { ProgressBar, Row, Text } from '@/components/ui';
-import { countDaysBetween, countFullMonthsBetween } from '@/domain/dates/civil-date';
+import { countDaysBetween, countFullMonthsBetween, MONTHS_PER_YEAR } from '@/domain/dates/civil-date';
 import type { RetirementOutlook } from '@/domain/retirement/outlook';
-import { getServiceLength, MONTHS_PER_YEAR } from '@/domain/retirement/service';
+import { getServiceLength } from '@/domain/retirement/service';
 
 import { describeRequirement, formatYearsAndMonths } from '../retirement-texts';
 
