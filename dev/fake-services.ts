@@ -5,6 +5,7 @@ import { createFakeCalendarService } from './calendar.fake';
 import { createFakeClock } from './clock.fake';
 import type { DevSettingsStore } from './dev-settings';
 import { createFakeDocumentService } from './documents.fake';
+import { createFakeIdleScheduler } from './idle-scheduler.fake';
 import { createFakeNotificationService } from './notifications.fake';
 import { createFakeSharingService } from './sharing.fake';
 import { createFakeSystemUiService } from './system-ui.fake';
@@ -32,6 +33,7 @@ export function createFakeServices(settings: DevSettingsStore, baseClock: Clock)
     calendar,
     billing: createFakeBillingService(settings, clock),
     documents: createFakeDocumentService(),
+    idleScheduler: createFakeIdleScheduler(),
     notifications: createFakeNotificationService(settings),
     sharing: createFakeSharingService(),
     systemUi: createFakeSystemUiService(),

@@ -1,10 +1,14 @@
 import { execFileSync } from 'node:child_process';
 
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type Browser, type LaunchOptions } from 'playwright-core';
 
-/** Launches the browser at `CHROMIUM_PATH`, or else the `chromium` on PATH. */
-export function launchChromium(): Promise<Browser> {
+/** Selects the browser at `CHROMIUM_PATH`, or else the `chromium` on PATH. */
+export function getLaunchOptions(): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  return chromium.launch({ executablePath, args: ['--disable-quic', '--font-render-hinting=none'] });
+  return { executablePath, args: ['--disable-quic', '--font-render-hinting=none'] };
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch(getLaunchOptions());
 }

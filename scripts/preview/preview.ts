@@ -14,6 +14,12 @@ const ACTION_TIMEOUT_MILLISECONDS = 15_000;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: PHONE_VIEWPORT,
+  timezoneId: 'America/New_York',
+  reducedMotion: 'reduce',
+} as const;
+
 export interface PageOptions extends Seed {
   /** A deep link path, without the leading slash. */
   path?: string;
@@ -31,17 +37,19 @@ export async function startPreview() {
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const browser = await launchChromium();
 
-  /** Creates a page with seeded storage. `errors` collects its console errors and uncaught exceptions. */
-  async function createPage(seed: Seed, contextOptions: BrowserContextOptions = {}) {
+  function createStorageState(seed: Seed) {
     const { settings, entries } = resolveSeed(seed);
     const localStorage = [...new Map([...entries, [DEV_SETTINGS_KEY, JSON.stringify(settings)]])].map(
       ([name, value]) => ({ name, value }),
     );
+    return { cookies: [], origins: [{ origin, localStorage }] };
+  }
+
+  /** Creates a page with seeded storage. `errors` collects its console errors and uncaught exceptions. */
+  async function createPage(seed: Seed, contextOptions: BrowserContextOptions = {}) {
     const context = await browser.newContext({
-      viewport: PHONE_VIEWPORT,
-      timezoneId: 'America/New_York',
-      reducedMotion: 'reduce',
-      storageState: { cookies: [], origins: [{ origin, localStorage }] },
+      ...PHONE_CONTEXT_OPTIONS,
+      storageState: createStorageState(seed),
       ...contextOptions,
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MILLISECONDS);
@@ -60,6 +68,8 @@ export async function startPreview() {
   }
 
   return {
+    origin,
+    createStorageState,
     createPage,
     loadApp,
     async openPage({ path: linkPath, ...seed }: PageOptions, contextOptions?: BrowserContextOptions) {

@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { OnboardingScreen } from '@/features/onboarding/screens/onboarding-screen';
-import { PremiumGate } from '@/features/subscription/components/premium-gate';
 import { useHasProfile } from '@/store/profile';
 
 import { stackRoutes } from './routes';
+import { ScreenLayout } from './screen-layout';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator();
@@ -26,9 +26,7 @@ export function RootNavigator() {
             key={name}
             name={name}
             getComponent={getScreen}
-            layout={
-              isPremium ? ({ children }) => <PremiumGate isTab={false}>{children}</PremiumGate> : undefined
-            }
+            layout={({ children }) => <ScreenLayout isPremium={isPremium}>{children}</ScreenLayout>}
           />
         ))}
       </Stack.Group>

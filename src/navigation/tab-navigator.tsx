@@ -2,10 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components/ui';
-import { PremiumGate } from '@/features/subscription/components/premium-gate';
 import { useTheme } from '@/theme';
 
 import { tabRoutes } from './routes';
+import { ScreenLayout } from './screen-layout';
+import { TabPreloader } from './tab-preloader';
 
 const Tab = createBottomTabNavigator();
 
@@ -16,6 +17,12 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      layout={({ navigation, children }) => (
+        <>
+          {children}
+          <TabPreloader navigation={navigation} />
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,
@@ -33,7 +40,11 @@ export function TabNavigator() {
           key={name}
           name={name}
           getComponent={getScreen}
-          layout={isPremium ? ({ children }) => <PremiumGate isTab>{children}</PremiumGate> : undefined}
+          layout={({ children }) => (
+            <ScreenLayout isTab isPremium={isPremium}>
+              {children}
+            </ScreenLayout>
+          )}
           options={{
             tabBarAccessibilityLabel: `${name} tab`,
             tabBarIcon: ({ focused }) => (

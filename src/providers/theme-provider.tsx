@@ -2,17 +2,18 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { useServices } from '@/services/services';
 import { preferencesRecord } from '@/store/preferences';
-import { ThemeContext, themes } from '@/theme';
+import { IsLargeTextContext, LARGE_FONT_SCALE, ThemeContext, themes } from '@/theme';
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { systemUi } = useServices();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = preferencesRecord.useSelector((preferences) => preferences.appearance);
   const theme = themes[appearance === 'system' ? systemScheme : appearance];
+  const isLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const barContentStyle = theme.scheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => systemUi.setAppearance(appearance), [systemUi, appearance]);
@@ -24,7 +25,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     <ThemeContext value={theme}>
       <StatusBar style={barContentStyle} />
       <NavigationBar style={barContentStyle} />
-      {children}
+      <IsLargeTextContext value={isLargeText}>{children}</IsLargeTextContext>
     </ThemeContext>
   );
 }

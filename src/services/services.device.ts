@@ -6,6 +6,7 @@ import { createDeviceCalendarService } from './calendar.device';
 import { deviceClock } from './clock.device';
 import { DeviceDatePicker } from './date-picker.device';
 import { deviceDocumentService } from './documents.device';
+import { deviceIdleScheduler } from './idle-scheduler.device';
 import { createDeviceNetworkService } from './network.device';
 import { createDeviceNotificationService } from './notifications.device';
 import type { Services } from './services';
@@ -21,6 +22,7 @@ export function createDeviceServices(replacements: Partial<Services> = {}): Serv
     calendar: replacements.calendar ?? createDeviceCalendarService(),
     clock: deviceClock,
     documents: deviceDocumentService,
+    idleScheduler: deviceIdleScheduler,
     network: createDeviceNetworkService(),
     notifications: replacements.notifications ?? createDeviceNotificationService(),
     sharing: replacements.sharing ?? createDeviceSharingService(),

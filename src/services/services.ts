@@ -5,6 +5,7 @@ import type { CalendarService } from './calendar';
 import type { Clock } from './clock';
 import type { DatePickerProps } from './date-picker';
 import type { DocumentService } from './documents';
+import type { IdleScheduler } from './idle-scheduler';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
 import type { SharingService } from './sharing';
@@ -19,6 +20,7 @@ export interface Services {
   calendar: CalendarService;
   clock: Clock;
   documents: DocumentService;
+  idleScheduler: IdleScheduler;
   network: NetworkService;
   notifications: NotificationService;
   sharing: SharingService;

@@ -1,4 +1,4 @@
-import axios, { HttpStatusCode, isAxiosError } from 'axios';
+import { create as createHttpClient, HttpStatusCode, isAxiosError } from 'axios';
 
 import { MAXIMUM_TABLES_BYTES } from '@/domain/tables/tables-schema';
 
@@ -25,7 +25,7 @@ export function createHttpTableSource(
       const timeoutId = setTimeout(() => abortRequest('timeout'), timeoutMilliseconds);
 
       try {
-        const response = await axios.get<string>(url, {
+        const response = await createHttpClient().get<string>(url, {
           signal: controller.signal,
           responseType: 'text',
           withCredentials: false,

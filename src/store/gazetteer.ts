@@ -1,5 +1,8 @@
+import { useEffect } from 'react';
+
 import type { Gazetteer, Place } from '@/domain/geography/gazetteer';
 import { createPlaceSearch } from '@/domain/geography/search-places';
+import { useServices } from '@/services/services';
 
 interface LoadedGazetteer {
   searchPlaces: (query: string) => Place[];
@@ -12,4 +15,10 @@ export function loadGazetteer(): LoadedGazetteer {
   // An import statement would be evaluated at launch.
   loadedGazetteer ??= { searchPlaces: createPlaceSearch(require('@generated/gazetteer.json') as Gazetteer) };
   return loadedGazetteer;
+}
+
+/** For an open town search: loads the gazetteer before the first keystroke needs it. */
+export function useGazetteerPreload(): void {
+  const { idleScheduler } = useServices();
+  useEffect(() => idleScheduler.scheduleTask(loadGazetteer), [idleScheduler]);
 }

@@ -15,7 +15,7 @@ interface DayStatus {
   isAbsence?: boolean;
 }
 
-interface DayAppearance extends DayStatus {
+export interface DayAppearance extends DayStatus {
   dotTones: Tone[];
   /** Shown beside the label. */
   marker: { icon: IconName; tone: Tone } | null;

@@ -1,20 +1,50 @@
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { getDayOfMonth, type CivilDate } from '@/domain/dates/civil-date';
 import type { CalendarDay } from '@/domain/schedule/calendar-days';
 import type { Pattern } from '@/domain/schedule/pattern';
-import { createStyles, radii, useTheme } from '@/theme';
+import { createStyles, getSharedStyle, radii, useTheme, type ColorName, type Tone } from '@/theme';
 
-import { describeDay, getDayAppearance } from './day-appearance';
+import { describeDay, getDayAppearance, type DayAppearance } from './day-appearance';
 
 /** Seven cells share the width of a phone, which limits how far their text can grow. */
 export const GRID_MAXIMUM_FONT_SCALE = 1.3;
 
-export function PaydayBadge() {
+const CELL_MARGIN = 2;
+
+export function PaydayBadge({ style }: { style?: ViewStyle }) {
   return (
-    <View style={useStyles().paydayBadge}>
+    <View style={[useStyles().paydayBadge, style]}>
       <Icon name="logo-usd" size={9} color="card" />
+    </View>
+  );
+}
+
+function DayLabel({ label, marker, color }: Pick<DayAppearance, 'label' | 'marker'> & { color: ColorName }) {
+  const styles = useStyles();
+  const labelText = (
+    <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.label}>
+      {label}
+    </Text>
+  );
+  if (!marker) return labelText;
+  return (
+    <View style={styles.labelRow}>
+      {labelText}
+      <Icon name={marker.icon} size={10} color={marker.tone} />
+    </View>
+  );
+}
+
+function DayDots({ tones }: { tones: readonly Tone[] }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.dots}>
+      {tones.map((tone) => (
+        <View key={tone} style={[styles.dot, getSharedStyle({ backgroundColor: colors[`${tone}Fill`] })]} />
+      ))}
     </View>
   );
 }
@@ -32,15 +62,14 @@ export function DayCell({ day, pattern, isToday, onPress }: DayCellProps) {
   const { label, tone, isAbsence, dotTones, marker } = getDayAppearance(day, pattern);
   const accessibilityLabel = `${describeDay(day, pattern)}${isToday ? ', Today' : ''}`;
 
+  const tileStyle = [
+    styles.tile,
+    tone && getSharedStyle({ backgroundColor: colors[`${tone}Tint`] }),
+    tone && isAbsence && pattern.type === 'wheel' && [styles.absence, { borderColor: colors[tone] }],
+    isToday && styles.today,
+  ];
   const content = (
-    <View
-      style={[
-        styles.tile,
-        tone && { backgroundColor: colors[`${tone}Tint`] },
-        tone && isAbsence && pattern.type === 'wheel' && [styles.absence, { borderColor: colors[tone] }],
-        isToday && styles.today,
-      ]}
-    >
+    <>
       <Text
         variant="strong"
         weight={tone ? 'semibold' : 'regular'}
@@ -49,58 +78,50 @@ export function DayCell({ day, pattern, isToday, onPress }: DayCellProps) {
       >
         {getDayOfMonth(day.date)}
       </Text>
-      <View style={styles.labelRow}>
-        <Text
-          variant="label"
-          color={tone ?? 'textMuted'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.15}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-        {marker && <Icon name={marker.icon} size={10} color={marker.tone} />}
-      </View>
-      <View style={styles.dots}>
-        {dotTones.map((dotTone) => (
-          <View key={dotTone} style={[styles.dot, { backgroundColor: colors[`${dotTone}Fill`] }]} />
-        ))}
-      </View>
-      {day.payday && (
-        <View style={styles.corner}>
-          <PaydayBadge />
-        </View>
-      )}
-    </View>
+      <DayLabel label={label} color={tone ?? 'textMuted'} marker={marker} />
+      {dotTones.length > 0 && <DayDots tones={dotTones} />}
+      {day.payday && <PaydayBadge style={styles.corner} />}
+    </>
   );
 
   return onPress ? (
-    <Touchable accessibilityLabel={accessibilityLabel} onPress={() => onPress(day.date)} style={styles.cell}>
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      hitSlop={CELL_MARGIN}
+      onPress={() => onPress(day.date)}
+      style={tileStyle}
+    >
       {content}
     </Touchable>
   ) : (
-    <View accessible role="img" aria-label={accessibilityLabel} style={styles.cell}>
+    <View accessible role="img" aria-label={accessibilityLabel} style={tileStyle}>
       {content}
     </View>
   );
 }
 
+/** Takes the space of a day that belongs to another month. */
+export function BlankCell() {
+  return <View style={useStyles().tile} />;
+}
+
 const useStyles = createStyles((colors) => ({
-  cell: { flex: 1, padding: 2 },
   tile: {
-    flexGrow: 1,
+    flex: 1,
+    margin: CELL_MARGIN,
     minHeight: 48,
     alignItems: 'center',
     paddingTop: 2,
+    paddingBottom: 7,
     borderRadius: radii.field,
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
   absence: { borderStyle: 'dashed', backgroundColor: colors.card },
   today: { borderStyle: 'solid', borderColor: colors.accent },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 1, minHeight: 14, maxWidth: '100%' },
-  label: { flexShrink: 1, fontSize: 11, lineHeight: 14 },
-  dots: { flexDirection: 'row', height: 7, gap: 2 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 1, maxWidth: '100%' },
+  label: { flexShrink: 1, maxWidth: '100%', fontSize: 11, lineHeight: 14 },
+  dots: { position: 'absolute', bottom: 2, flexDirection: 'row', gap: 2 },
   dot: { width: 5, height: 5, borderRadius: radii.pill },
   corner: { position: 'absolute', top: -5, right: -3 },
   paydayBadge: {

@@ -8,7 +8,7 @@ import type { CalendarWeek } from '@/domain/schedule/calendar-days';
 import type { Pattern } from '@/domain/schedule/pattern';
 import { createStyles, spacing } from '@/theme';
 
-import { DayCell, GRID_MAXIMUM_FONT_SCALE } from './day-cell';
+import { BlankCell, DayCell, GRID_MAXIMUM_FONT_SCALE } from './day-cell';
 
 /** The initials above a seven-column grid whose first column is `firstWeekday`. */
 export function WeekdayHeader({ firstWeekday = 0 }: { firstWeekday?: number }) {
@@ -71,7 +71,7 @@ export function MonthGrid({ monthStart, weeks, pattern, today, onSelectDay }: Mo
                   onPress={onSelectDay}
                 />
               ) : (
-                <View key={weekday} style={styles.blankCell} />
+                <BlankCell key={weekday} />
               ),
             )}
           </Row>
@@ -83,7 +83,6 @@ export function MonthGrid({ monthStart, weeks, pattern, today, onSelectDay }: Mo
 
 const useStyles = createStyles((colors) => ({
   column: { flex: 1 },
-  blankCell: { flex: 1, padding: 2 },
   boundary: { paddingHorizontal: spacing.xs, paddingVertical: 2 },
   boundaryLabel: { fontSize: 11, lineHeight: 14 },
   boundaryLine: { flex: 1, height: 1, backgroundColor: colors.border },

@@ -17,6 +17,7 @@ import type { Position } from '@/domain/pay/position';
 import type { Workplace } from '@/domain/profile/edit-job';
 import { REST_OF_US_CODE, type PayTable } from '@/domain/tables/pay-table-schema';
 import { playSelectionHaptic } from '@/services/haptics';
+import { useGazetteerPreload } from '@/store/gazetteer';
 
 import { listAreaOptions, searchWorkplaces, type WorkplaceOption } from './search-workplaces';
 
@@ -47,6 +48,7 @@ export function LocalitySearch({
   onSelect,
   error,
 }: LocalitySearchProps) {
+  useGazetteerPreload();
   const [isBrowsing, setIsBrowsing] = useState(false);
   const options = isBrowsing ? listAreaOptions(payTable) : searchWorkplaces(payTable, query);
   const isQueryBlank = query.trim() === '';

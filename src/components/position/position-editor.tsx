@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
-import { Card, Footnote, Row, useIsLargeText } from '@/components/ui';
+import { Card, Footnote, Row } from '@/components/ui';
 import type { Position } from '@/domain/pay/position';
 import { calculateSalary } from '@/domain/pay/salary';
 import { moveJob, setGradeAndStep, setSeries } from '@/domain/profile/edit-job';
@@ -10,7 +10,7 @@ import { MAXIMUM_GRADE, MAXIMUM_STEP, type PayTable } from '@/domain/tables/pay-
 import { getPayTable } from '@/domain/tables/selectors';
 import { useToday } from '@/store/clock';
 import { useTables } from '@/store/tables/active-tables';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { SeriesField } from './catalog-fields';
 import { LocalityField } from './locality-field';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { formatDollars } from '@/components/format';
-import { Row, SelectButton, Sheet, Text, Touchable, useIsLargeText } from '@/components/ui';
+import { Row, SelectButton, Sheet, Text, Touchable } from '@/components/ui';
 import type { Cents } from '@/domain/money/cents';
 import { playSelectionHaptic } from '@/services/haptics';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, spacing, useIsLargeText } from '@/theme';
 
 interface RateTileFieldProps {
   label: string;

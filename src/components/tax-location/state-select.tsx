@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SearchSheet, SelectButton, useIsLargeText } from '@/components/ui';
+import { SearchSheet, SelectButton } from '@/components/ui';
 import { createTextSearch } from '@/domain/input/match-text';
 import { getStateName } from '@/domain/tables/selectors';
 import { useTables } from '@/store/tables/active-tables';
+import { useIsLargeText } from '@/theme';
 
 interface StateSelectProps {
   label: string;

@@ -33,7 +33,8 @@ function LocalTaxFields({ side, value, onChange }: TaxLocationEditorProps & { si
   // An Indiana resident pays the home county wherever in the state the job is.
   if (side === 'work' && stateCode === 'IN' && value.homeStateCode === 'IN') return null;
 
-  const knownCodes = findJurisdictions(tables, stateCode, value[`${side}LocalCodes`]).map(({ code }) => code);
+  const codesKey = `${side}LocalCodes` as const;
+  const knownCodes = findJurisdictions(tables, stateCode, value[codesKey]).map(({ code }) => code);
   return levels.map((level) => (
     <JurisdictionSelect
       key={`${stateCode}:${level.type}`}
@@ -41,7 +42,7 @@ function LocalTaxFields({ side, value, onChange }: TaxLocationEditorProps & { si
       side={side}
       countyFips={value[`${side}Town`]?.countyFips}
       codes={knownCodes}
-      onChange={(codes) => onChange({ ...value, [`${side}LocalCodes`]: codes })}
+      onChange={(codes) => onChange({ ...value, [codesKey]: codes })}
     />
   ));
 }

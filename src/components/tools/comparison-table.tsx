@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, Deferred, Dot, ListGroup, Row, Text, useIsLargeText } from '@/components/ui';
-import { spacing, type ColorName, type Tone } from '@/theme';
+import { Column, Deferred, Dot, ListGroup, Row, Text } from '@/components/ui';
+import { spacing, useIsLargeText, type ColorName, type Tone } from '@/theme';
 
 export interface TableRow {
   label: string;

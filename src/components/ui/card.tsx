@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, spacing, useIsLargeText } from '@/theme';
 
 import { Icon, type IconName } from './icon';
-import { Row, useIsLargeText } from './layout';
+import { Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 

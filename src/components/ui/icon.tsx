@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 
-import { radii, useTheme, type ColorName, type Tone } from '@/theme';
+import { getSharedStyle, radii, useTheme, type ColorName, type Tone } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -11,10 +11,21 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: the control or text beside it carries the accessibility label. */
+/**
+ * Decorative: the control or text beside it carries the accessibility label. The font loads at launch, so this draws
+ * the glyph without the `Ionicons` component, which checks for the font on every mount.
+ */
 export function Icon({ name, size = 20, color = 'accent' }: IconProps) {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return (
+    <NativeText
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, getSharedStyle({ fontSize: size, color: colors[color] })]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </NativeText>
+  );
 }
 
 export function IconTile({
@@ -27,17 +38,14 @@ export function IconTile({
   size?: number;
 }) {
   const { colors } = useTheme();
+  const tileStyle = getSharedStyle({
+    width: size,
+    height: size,
+    borderRadius: Math.max(radii.field, size * 0.3),
+    backgroundColor: colors[`${tone}Tint`],
+  });
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: Math.max(radii.field, size * 0.3),
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors[`${tone}Tint`],
-      }}
-    >
+    <View style={[styles.tile, tileStyle]}>
       <Icon name={name} size={size / 2} color={tone} />
     </View>
   );
@@ -45,5 +53,11 @@ export function IconTile({
 
 export function Dot({ tone }: { tone: Tone }) {
   const { colors } = useTheme();
-  return <View style={{ width: 8, height: 8, borderRadius: 4, backgroundColor: colors[`${tone}Fill`] }} />;
+  return <View style={[styles.dot, getSharedStyle({ backgroundColor: colors[`${tone}Fill`] })]} />;
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  tile: { alignItems: 'center', justifyContent: 'center' },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

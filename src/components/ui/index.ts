@@ -11,7 +11,7 @@ export { Deferred } from './deferred';
 export { Disclosure } from './disclosure';
 export { EmptyState } from './empty-state';
 export { Dot, Icon, IconTile, type IconName } from './icon';
-export { AdaptiveRow, Column, Divider, Row, useIsLargeText } from './layout';
+export { AdaptiveRow, Column, Divider, Row } from './layout';
 export { ListGroup, ListRow, RadioRow, SwitchRow } from './list';
 export { MoneyText } from './money-text';
 export { Notice, type Action } from './notice';

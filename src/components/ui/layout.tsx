@@ -1,6 +1,6 @@
-import { StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { spacing, useTheme, type ColorName } from '@/theme';
+import { getSharedStyle, spacing, useIsLargeText, useTheme, type ColorName } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -9,19 +9,9 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
-const stackStyles = new Map<string, ViewStyle>();
-
-/** The app uses few distinct layouts, so each one's style is created once. */
-function getStackStyle(stack: ViewStyle): ViewStyle {
-  const key = Object.values(stack).join();
-  const style = stackStyles.get(key) ?? StyleSheet.create({ stack }).stack;
-  stackStyles.set(key, style);
-  return style;
-}
-
 export function Column({ gap = spacing.md, align, fill, style, ...viewProps }: StackProps) {
   return (
-    <View {...viewProps} style={[getStackStyle({ gap, alignItems: align }), fill && styles.fill, style]} />
+    <View {...viewProps} style={[getSharedStyle({ gap, alignItems: align }), fill && styles.fill, style]} />
   );
 }
 
@@ -39,7 +29,7 @@ export function Row({
   style,
   ...viewProps
 }: RowProps) {
-  const rowStyle = getStackStyle({
+  const rowStyle = getSharedStyle({
     gap,
     alignItems: align,
     flexDirection: 'row',
@@ -47,13 +37,6 @@ export function Row({
     flexWrap: wrap ? 'wrap' : 'nowrap',
   });
   return <View {...viewProps} style={[rowStyle, fill && styles.fill, style]} />;
-}
-
-const LARGE_FONT_SCALE = 1.35;
-
-/** True when the system text size leaves no room for side-by-side text. */
-export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
 
 /** A row of `fill` children that becomes a column at large text sizes. */
@@ -69,7 +52,7 @@ export function AdaptiveRow({ gap, children }: Pick<StackProps, 'gap' | 'childre
 
 export function Divider({ color = 'border' }: { color?: ColorName }) {
   const { colors } = useTheme();
-  return <View style={{ height: 1, backgroundColor: colors[color] }} />;
+  return <View style={getSharedStyle({ height: 1, backgroundColor: colors[color] })} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1, minWidth: 0 } });

@@ -2,11 +2,11 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type Role } from 'react-native';
 
 import { playSelectionHaptic } from '@/services/haptics';
-import { spacing, type ColorName, type Tone } from '@/theme';
+import { spacing, useIsLargeText, type ColorName, type Tone } from '@/theme';
 
 import { Card } from './card';
 import { Icon, IconTile, type IconName } from './icon';
-import { Column, Divider, useIsLargeText } from './layout';
+import { Divider } from './layout';
 import { SwitchIndicator } from './switch-indicator';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -42,50 +42,67 @@ interface RowContentProps {
   emphasis?: 'muted' | 'plain' | 'strong';
 }
 
-function RowContent(props: RowContentProps) {
-  const {
-    title,
-    titleNote,
-    subtitle,
-    value,
-    valueColor,
-    valueNote,
-    valueNoteColor = 'textMuted',
-    icon,
-  } = props;
-  const emphasis = props.emphasis ?? (subtitle || icon ? 'strong' : 'plain');
+// Rows are numerous, so neither part has a wrapper view unless it has two lines.
+
+function RowTitle({ title, titleNote, subtitle, icon, emphasis }: RowContentProps) {
+  const titleEmphasis = emphasis ?? (subtitle || icon ? 'strong' : 'plain');
+  const fillStyle = !useIsLargeText() && styles.fill;
+  const titleText = (
+    <Text
+      variant={titleEmphasis === 'strong' ? 'strong' : 'body'}
+      color={titleEmphasis === 'muted' ? 'textMuted' : 'text'}
+      style={!subtitle && fillStyle}
+    >
+      {title}
+      {titleNote ? <Text variant="caption" color="textMuted">{`  ${titleNote}`}</Text> : null}
+    </Text>
+  );
+  if (!subtitle) return titleText;
+  return (
+    <View style={fillStyle}>
+      {titleText}
+      <Text variant="caption" color="textMuted">
+        {subtitle}
+      </Text>
+    </View>
+  );
+}
+
+function RowValue({ value, valueColor, valueNote, valueNoteColor = 'textMuted' }: RowContentProps) {
   const isLargeText = useIsLargeText();
+  const valueText = (
+    <Text
+      variant="strong"
+      color={valueColor}
+      align={isLargeText ? 'left' : 'right'}
+      style={!valueNote && !isLargeText && styles.value}
+    >
+      {value}
+    </Text>
+  );
+  if (!valueNote) return valueText;
+  return (
+    <View style={!isLargeText && [styles.value, styles.valueWithNote]}>
+      {valueText}
+      <Text variant="caption" color={valueNoteColor}>
+        {valueNote}
+      </Text>
+    </View>
+  );
+}
+
+function RowContent(props: RowContentProps) {
+  const isLargeText = useIsLargeText();
+  const texts = (
+    <>
+      <RowTitle {...props} />
+      {props.value !== undefined && <RowValue {...props} />}
+    </>
+  );
   return (
     <>
-      {icon ? <IconTile name={icon} tone={props.tone} /> : props.leading}
-      <View style={[styles.texts, !isLargeText && styles.textsInRow]}>
-        <Column gap={0} fill={!isLargeText}>
-          <Text
-            variant={emphasis === 'strong' ? 'strong' : 'body'}
-            color={emphasis === 'muted' ? 'textMuted' : 'text'}
-          >
-            {title}
-            {titleNote ? <Text variant="caption" color="textMuted">{`  ${titleNote}`}</Text> : null}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="textMuted">
-              {subtitle}
-            </Text>
-          ) : null}
-        </Column>
-        {value !== undefined && (
-          <Column gap={0} style={!isLargeText && styles.values}>
-            <Text variant="strong" color={valueColor} align={isLargeText ? 'left' : 'right'}>
-              {value}
-            </Text>
-            {valueNote ? (
-              <Text variant="caption" color={valueNoteColor}>
-                {valueNote}
-              </Text>
-            ) : null}
-          </Column>
-        )}
-      </View>
+      {props.icon ? <IconTile name={props.icon} tone={props.tone} /> : props.leading}
+      {isLargeText ? <View style={styles.fill}>{texts}</View> : texts}
       {props.trailing}
     </>
   );
@@ -190,7 +207,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 const styles = StyleSheet.create({
   group: { paddingVertical: spacing.xs, gap: 0 },
   row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
-  texts: { flex: 1, minWidth: 0 },
-  textsInRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  values: { alignItems: 'flex-end', maxWidth: '60%' },
+  fill: { flex: 1, minWidth: 0 },
+  value: { maxWidth: '60%' },
+  valueWithNote: { alignItems: 'flex-end' },
 });

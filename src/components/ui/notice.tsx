@@ -44,13 +44,14 @@ export function Notice({
   action,
   secondaryAction,
   onDismiss,
-  isAnnounced = tone === 'danger',
+  isAnnounced,
 }: NoticeProps) {
   const { colors } = useTheme();
+  const shouldAnnounce = isAnnounced ?? tone === 'danger';
 
   useEffect(() => {
-    if (isAnnounced) AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
-  }, [isAnnounced, title, message]);
+    if (shouldAnnounce) AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+  }, [shouldAnnounce, title, message]);
 
   return (
     <View

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode } from 'react';
+import { Children, useContext, useDeferredValue, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   useWindowDimensions,
@@ -23,6 +23,9 @@ const HERO_SCROLL_OFFSET = 110;
 /** At large text sizes a taller footer scrolls, so that it cannot cover the content. */
 const MAXIMUM_FOOTER_SHARE = 0.45;
 
+/** The sections that mount with the screen: its answer and its first inputs. The others follow at low priority. */
+const FIRST_SECTION_COUNT = 2;
+
 interface ScreenProps {
   /** A large title in a tab; Back and a centred title on a pushed screen. */
   title?: string;
@@ -41,6 +44,11 @@ interface ScreenProps {
   scrollKey?: string | number;
   hidesStorageNotice?: boolean;
   children: ReactNode;
+}
+
+function Sections({ children }: { children: ReactNode }) {
+  const sectionCount = useDeferredValue(Infinity, FIRST_SECTION_COUNT);
+  return Children.toArray(children).slice(0, sectionCount);
 }
 
 export function Screen({
@@ -99,7 +107,7 @@ export function Screen({
                 { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
               ]}
             >
-              {children}
+              <Sections>{children}</Sections>
             </View>
           </KeyboardAwareScrollView>
         ) : (

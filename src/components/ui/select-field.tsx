@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, spacing, useIsLargeText } from '@/theme';
 
 import { Icon } from './icon';
-import { Column, useIsLargeText } from './layout';
+import { Column } from './layout';
 import { ListGroup, RadioRow } from './list';
 import { Sheet } from './sheet';
 import { Text } from './text';

@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, spacing, type ColorName } from '@/theme';
+import { createStyles, spacing, useIsLargeText, type ColorName } from '@/theme';
 
-import { AdaptiveRow, Column, useIsLargeText } from './layout';
+import { AdaptiveRow, Column } from './layout';
 import { Text } from './text';
 
 interface Stat {

@@ -1,10 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { playSelectionHaptic } from '@/services/haptics';
-import { createStyles, radii } from '@/theme';
+import { createStyles, radii, useIsLargeText } from '@/theme';
 
 import { IconButton } from './button';
-import { Column, Row, useIsLargeText } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 
 interface StepperRowProps {

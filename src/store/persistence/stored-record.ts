@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { usePrioritizedValue } from '../screen-priority';
+
 interface RecordDefinition<Value> {
   /** Names the record in storage and in backups. It never changes once released. */
   name: string;
@@ -54,8 +56,8 @@ export function createStoredRecord<Value>(definition: RecordDefinition<Value>): 
   return {
     ...definition,
     storageKey: `gradestep:${name}`,
-    useValue: () => useStore((state) => state.value),
-    useSelector: (select) => useStore((state) => select(state.value)),
+    useValue: () => usePrioritizedValue(useStore((state) => state.value)),
+    useSelector: (select) => usePrioritizedValue(useStore((state) => select(state.value))),
     getValue: () => useStore.getState().value,
     setValue: (value) => useStore.setState({ value }),
     updateValue: (getNextValue) => useStore.setState((state) => ({ value: getNextValue(state.value) })),

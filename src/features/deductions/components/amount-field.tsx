@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { MoneyField, useIsLargeText } from '@/components/ui';
+import { MoneyField } from '@/components/ui';
 import type { Cents } from '@/domain/money/cents';
 import { MAXIMUM_ANNUAL_AMOUNT_CENTS, MAXIMUM_PAYCHECK_AMOUNT_CENTS } from '@/domain/profile/deductions';
+import { useIsLargeText } from '@/theme';
 
 import type { DraftProps } from '../hooks/use-deductions-draft';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { formatNumber } from '@/components/format';
-import { Card, Column, IconTile, Row, Text, useIsLargeText, type IconName } from '@/components/ui';
+import { Card, Column, IconTile, Row, Text, type IconName } from '@/components/ui';
 import { useLeaveBalances } from '@/store/trackers/leave';
-import { spacing, type Tone } from '@/theme';
+import { spacing, useIsLargeText, type Tone } from '@/theme';
 
 interface LeaveTileProps {
   label: string;

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { formatAmount, formatMoney, formatMoneyChange } from '@/components/format';
-import { Card, Column, Divider, Row, Text, useIsLargeText } from '@/components/ui';
+import { Card, Column, Divider, Row, Text } from '@/components/ui';
 import type { Cents } from '@/domain/money/cents';
 import type { ComparisonRow, StatementComparison } from '@/domain/statement/compare-statement';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, spacing, useIsLargeText } from '@/theme';
 
 import { getRowLabel } from '../line-texts';
 

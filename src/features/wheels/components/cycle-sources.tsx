@@ -59,7 +59,7 @@ export function CycleSources({ draft, onChange }: CycleSourcesProps) {
   const [text, setText] = useState('');
   const closeSheet = () => setOpenSheet(undefined);
 
-  function applyCycle(cycle: string[], shifts = draft.shifts) {
+  function applyCycle(cycle: string[], shifts: Shift[]) {
     const previous = { cycle: draft.cycle, cycleLength: draft.cycleLength, shifts: draft.shifts };
     closeSheet();
     onChange({ cycle, cycleLength: cycle.length, shifts });
@@ -121,7 +121,12 @@ export function CycleSources({ draft, onChange }: CycleSourcesProps) {
         title="Type or paste a cycle"
         subtitle="One shift code for each day, in order."
       >
-        <PasteForm text={text} shifts={draft.shifts} onChangeText={setText} onApply={applyCycle} />
+        <PasteForm
+          text={text}
+          shifts={draft.shifts}
+          onChangeText={setText}
+          onApply={(cycle) => applyCycle(cycle, draft.shifts)}
+        />
       </Sheet>
     </>
   );

@@ -17,7 +17,6 @@ import {
   Sheet,
   SwitchRow,
   Text,
-  useIsLargeText,
 } from '@/components/ui';
 import type { CivilDate } from '@/domain/dates/civil-date';
 import { createWheelPattern, type Pattern } from '@/domain/schedule/pattern';
@@ -25,7 +24,7 @@ import { MAXIMUM_PREMIUM_SHIFT_HOURS } from '@/domain/schedule/premium-hours';
 import { listCommonDaysOff } from '@/domain/schedule/wheel-summary';
 import { useToday } from '@/store/clock';
 import { wheelsRecord } from '@/store/schedule/schedule';
-import { spacing, useTheme } from '@/theme';
+import { spacing, useIsLargeText, useTheme } from '@/theme';
 
 import { ComparisonDays } from '../components/comparison-days';
 import { WheelTable } from '../components/wheel-table';

@@ -1,0 +1,4 @@
+export interface IdleScheduler {
+  /** Runs `task` once no input or rendering is pending. Returns the cancel function. */
+  scheduleTask(task: () => void): () => void;
+}
