@@ -75,7 +75,7 @@ export function CalendarLegend({ days, pattern }: { days: readonly CalendarDay[]
 }
 
 const styles = StyleSheet.create({
-  legend: { padding: spacing.sm, rowGap: 6, columnGap: spacing.md },
+  legend: { marginTop: spacing.xs, padding: spacing.sm, rowGap: 6, columnGap: spacing.md },
   codeSample: { minWidth: 18, alignItems: 'center', paddingHorizontal: spacing.xs, borderRadius: 5 },
   code: { fontSize: 11 },
   label: { flexShrink: 1 },

@@ -1,15 +1,15 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatMonthYear } from '@/components/format';
 import { Card, Sheet } from '@/components/ui';
-import { getMonth, type CivilDate } from '@/domain/dates/civil-date';
+import { countFullMonthsBetween, type CivilDate } from '@/domain/dates/civil-date';
 import type { PayrollProvider } from '@/domain/dates/pay-dates';
-import { getMonthStart, listMonthWeeks } from '@/domain/schedule/calendar-days';
+import { getPayPeriod } from '@/domain/dates/pay-periods';
+import { getMonthEnd, getMonthStart } from '@/domain/schedule/calendar-days';
 import type { WorkCalendar } from '@/domain/schedule/work-calendar';
 import { spacing } from '@/theme';
 
-import { CalendarLegend } from './calendar-legend';
 import { MonthGrid, WeekdayHeader } from './month-grid';
 import { MonthPicker } from './month-picker';
 import { PeriodSwitcher } from './period-switcher';
@@ -17,6 +17,7 @@ import { SwipePager } from './swipe-pager';
 
 /** In a narrower window the card spans the screen, which keeps its seven cells 44 points wide. */
 const MINIMUM_WIDTH_WITH_MARGINS = 360;
+const PAGE_ZERO_MONTH_START = '2000-01-01';
 
 interface MonthCalendarProps {
   calendar: WorkCalendar;
@@ -37,35 +38,31 @@ export const MonthCalendar = memo(function MonthCalendar({
 }: MonthCalendarProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isFullWidth = useWindowDimensions().width < MINIMUM_WIDTH_WITH_MARGINS;
-  const weeks = useMemo(
-    () => listMonthWeeks(calendar, provider, monthStart),
-    [calendar, provider, monthStart],
-  );
-  const monthDays = weeks
-    .flatMap((week) => week.days)
-    .filter((day) => getMonth(day.date) === getMonth(monthStart));
   const stepMonth = (direction: number) => onChangeMonth(getMonthStart(monthStart, direction));
 
   return (
     <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <PeriodSwitcher
         title={formatMonthYear(monthStart)}
-        subtitle={`Pay periods ${weeks[0]?.payPeriodNumber} to ${weeks.at(-1)?.payPeriodNumber}`}
+        subtitle={`Pay periods ${getPayPeriod(monthStart).number} to ${getPayPeriod(getMonthEnd(monthStart)).number}`}
         unitName="month"
         onStep={stepMonth}
         onPressTitle={() => setIsPickerOpen(true)}
       />
       <WeekdayHeader />
-      <SwipePager onChangePage={stepMonth}>
-        <MonthGrid
-          monthStart={monthStart}
-          weeks={weeks}
-          pattern={calendar.pattern}
-          today={today}
-          onSelectDay={onSelectDay}
-        />
-      </SwipePager>
-      <CalendarLegend days={monthDays} pattern={calendar.pattern} />
+      <SwipePager
+        pageIndex={countFullMonthsBetween(PAGE_ZERO_MONTH_START, monthStart)}
+        onChangePage={(pageIndex) => onChangeMonth(getMonthStart(PAGE_ZERO_MONTH_START, pageIndex))}
+        renderPage={(pageIndex) => (
+          <MonthGrid
+            calendar={calendar}
+            provider={provider}
+            today={today}
+            monthStart={getMonthStart(PAGE_ZERO_MONTH_START, pageIndex)}
+            onSelectDay={onSelectDay}
+          />
+        )}
+      />
       <Sheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} title="Jump to a month">
         <MonthPicker
           monthStart={monthStart}

@@ -1,13 +1,15 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 
 import { WEEKDAY_NAMES } from '@/components/format';
 import { Row, Text } from '@/components/ui';
 import { DAYS_PER_WEEK, getMonth, type CivilDate } from '@/domain/dates/civil-date';
-import type { CalendarWeek } from '@/domain/schedule/calendar-days';
-import type { Pattern } from '@/domain/schedule/pattern';
+import type { PayrollProvider } from '@/domain/dates/pay-dates';
+import { listMonthWeeks, type CalendarDay } from '@/domain/schedule/calendar-days';
+import type { WorkCalendar } from '@/domain/schedule/work-calendar';
 import { createStyles, spacing } from '@/theme';
 
+import { CalendarLegend } from './calendar-legend';
 import { BlankCell, DayCell, GRID_MAXIMUM_FONT_SCALE } from './day-cell';
 
 /** The initials above a seven-column grid whose first column is `firstWeekday`. */
@@ -32,20 +34,29 @@ export function WeekdayHeader({ firstWeekday = 0 }: { firstWeekday?: number }) {
 }
 
 interface MonthGridProps {
-  monthStart: CivilDate;
-  weeks: readonly CalendarWeek[];
-  pattern: Pattern;
+  calendar: WorkCalendar;
+  provider: PayrollProvider;
   today: CivilDate;
+  monthStart: CivilDate;
   onSelectDay?: (date: CivilDate) => void;
 }
 
-export function MonthGrid({ monthStart, weeks, pattern, today, onSelectDay }: MonthGridProps) {
+/** One month's days, with the legend of their symbols. */
+export const MonthGrid = memo(function MonthGrid({
+  calendar,
+  provider,
+  today,
+  monthStart,
+  onSelectDay,
+}: MonthGridProps) {
   const styles = useStyles();
+  const { pattern } = calendar;
+  const weeks = listMonthWeeks(calendar, provider, monthStart);
+  const isInMonth = (day: CalendarDay) => getMonth(day.date) === getMonth(monthStart);
   return (
     <View>
-      {weeks.map((week, weekIndex) => (
-        // Index keys let a change of month update the cells instead of replacing them.
-        <Fragment key={weekIndex}>
+      {weeks.map((week) => (
+        <Fragment key={week.startDate}>
           {week.startsPayPeriod && (
             <Row gap={spacing.sm} style={styles.boundary}>
               <Text
@@ -62,7 +73,7 @@ export function MonthGrid({ monthStart, weeks, pattern, today, onSelectDay }: Mo
           )}
           <Row gap={0} align="stretch">
             {week.days.map((day, weekday) =>
-              getMonth(day.date) === getMonth(monthStart) ? (
+              isInMonth(day) ? (
                 <DayCell
                   key={weekday}
                   day={day}
@@ -77,9 +88,10 @@ export function MonthGrid({ monthStart, weeks, pattern, today, onSelectDay }: Mo
           </Row>
         </Fragment>
       ))}
+      <CalendarLegend days={weeks.flatMap((week) => week.days).filter(isInMonth)} pattern={pattern} />
     </View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   column: { flex: 1 },

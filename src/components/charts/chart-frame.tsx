@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Text as SvgText } from 'react-native-svg';
 
+import { Deferred } from '@/components/ui';
 import { playSelectionHaptic } from '@/services/haptics';
 import { fontFamilies, useTheme } from '@/theme';
 
@@ -51,10 +52,56 @@ interface ChartFrameProps extends ChartProps {
   renderPlot: (plot: Plot) => ReactNode;
 }
 
+function Drawing({
+  plot,
+  width,
+  minimumValue,
+  maximumValue,
+  ...props
+}: ChartFrameProps & { plot: Plot; width: number }) {
+  const { colors } = useTheme();
+  const labelStyle = { fill: colors.textMuted, fontFamily: fontFamilies.regular, fontSize: LABEL_FONT_SIZE };
+  return (
+    <Svg width={width} height={HEIGHT}>
+      {listValueTicks(minimumValue, maximumValue).map((value) => (
+        <Fragment key={value}>
+          <Line
+            x1={plot.getX(0)}
+            x2={plot.getX(1)}
+            y1={plot.getY(value)}
+            y2={plot.getY(value)}
+            stroke={colors.heroBorder}
+            strokeDasharray="3 4"
+          />
+          <SvgText x={0} y={plot.getY(value) + LABEL_FONT_SIZE / 3} {...labelStyle}>
+            {props.formatValue(value)}
+          </SvgText>
+        </Fragment>
+      ))}
+      {props.axisTitle !== undefined && (
+        <SvgText x={0} y={AXIS_LABEL_BASELINE} {...labelStyle} fontFamily={fontFamilies.semibold}>
+          {props.axisTitle}
+        </SvgText>
+      )}
+      {props.axisLabels.map(({ fraction, text }) => (
+        <SvgText
+          key={fraction}
+          x={Math.min(plot.getX(fraction), width - LABEL_HALF_WIDTH)}
+          y={AXIS_LABEL_BASELINE}
+          textAnchor="middle"
+          {...labelStyle}
+        >
+          {text}
+        </SvgText>
+      ))}
+      {props.renderPlot(plot)}
+    </Svg>
+  );
+}
+
 /** Draws the axes, and selects an item by tap, horizontal drag or a screen reader's adjust gesture. */
 export function ChartFrame(props: ChartFrameProps) {
   const { selectedIndex, itemCount, minimumValue, maximumValue } = props;
-  const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
   const plotWidth = width - MARGIN.left - MARGIN.right;
@@ -89,7 +136,6 @@ export function ChartFrame(props: ChartFrameProps) {
       .onUpdate(selectAtTouch),
     Gesture.Tap().runOnJS(true).onEnd(selectAtTouch),
   );
-  const labelStyle = { fill: colors.textMuted, fontFamily: fontFamilies.regular, fontSize: LABEL_FONT_SIZE };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -109,42 +155,7 @@ export function ChartFrame(props: ChartFrameProps) {
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={{ height: HEIGHT }}
       >
-        {plotWidth > 0 && (
-          <Svg width={width} height={HEIGHT}>
-            {listValueTicks(minimumValue, maximumValue).map((value) => (
-              <Fragment key={value}>
-                <Line
-                  x1={plot.getX(0)}
-                  x2={plot.getX(1)}
-                  y1={plot.getY(value)}
-                  y2={plot.getY(value)}
-                  stroke={colors.heroBorder}
-                  strokeDasharray="3 4"
-                />
-                <SvgText x={0} y={plot.getY(value) + LABEL_FONT_SIZE / 3} {...labelStyle}>
-                  {props.formatValue(value)}
-                </SvgText>
-              </Fragment>
-            ))}
-            {props.axisTitle !== undefined && (
-              <SvgText x={0} y={AXIS_LABEL_BASELINE} {...labelStyle} fontFamily={fontFamilies.semibold}>
-                {props.axisTitle}
-              </SvgText>
-            )}
-            {props.axisLabels.map(({ fraction, text }) => (
-              <SvgText
-                key={fraction}
-                x={Math.min(plot.getX(fraction), width - LABEL_HALF_WIDTH)}
-                y={AXIS_LABEL_BASELINE}
-                textAnchor="middle"
-                {...labelStyle}
-              >
-                {text}
-              </SvgText>
-            ))}
-            {props.renderPlot(plot)}
-          </Svg>
-        )}
+        <Deferred>{plotWidth > 0 && <Drawing {...props} plot={plot} width={width} />}</Deferred>
       </View>
     </GestureDetector>
   );

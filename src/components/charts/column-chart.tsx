@@ -1,9 +1,10 @@
-import { G, Line, Rect } from 'react-native-svg';
+import { G, Line, Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
 import { ChartFrame, type ChartProps, type Plot } from './chart-frame';
 import { getFill, type ChartTone } from './chart-tone';
+import { createRoundedRectanglePath } from './rounded-rectangle';
 import { sampleEvenly } from './scale';
 
 const MAXIMUM_LABEL_COUNT = 6;
@@ -36,29 +37,31 @@ export function ColumnChart({ columns, tones, reference, ...frameProps }: Column
     .map((column, index) => ({ fraction: getFraction(index), text: column.label }))
     .filter(({ text }, index) => text !== columns[index - 1]?.label);
 
+  /** The outline of one tone's part of a column; empty when that part has no height. */
+  function getSegmentPath(plot: Plot, columnIndex: number, toneIndex: number): string {
+    const values = columns[columnIndex]?.values ?? [];
+    const width = Math.min(MAXIMUM_COLUMN_WIDTH, (plot.width / columns.length) * COLUMN_WIDTH_FRACTION);
+    const top = plot.getY(sumValues(values.slice(0, toneIndex + 1)));
+    const height = plot.getY(sumValues(values.slice(0, toneIndex))) - top;
+    if (height <= 0) return '';
+    const left = plot.getX(getFraction(columnIndex)) - width / 2;
+    return createRoundedRectanglePath(
+      { left, top, width, height: Math.max(1, height - 1) },
+      Math.min(4, width / 4),
+    );
+  }
+
+  // Every SVG element is a native view, so all the segments of a tone share one path.
   function renderPlot(plot: Plot) {
-    const columnWidth = Math.min(MAXIMUM_COLUMN_WIDTH, (plot.width / columns.length) * COLUMN_WIDTH_FRACTION);
     return (
       <>
-        {columns.map(({ values }, columnIndex) => (
-          <G key={columnIndex} opacity={columnIndex === frameProps.selectedIndex ? 1 : UNSELECTED_OPACITY}>
-            {tones.map((tone, toneIndex) => {
-              const top = plot.getY(sumValues(values.slice(0, toneIndex + 1)));
-              const height = plot.getY(sumValues(values.slice(0, toneIndex))) - top;
-              return (
-                height > 0 && (
-                  <Rect
-                    key={toneIndex}
-                    x={plot.getX(getFraction(columnIndex)) - columnWidth / 2}
-                    y={top}
-                    width={columnWidth}
-                    height={Math.max(1, height - 1)}
-                    rx={Math.min(4, columnWidth / 4)}
-                    fill={getFill(colors, tone)}
-                  />
-                )
-              );
-            })}
+        {tones.map((tone, toneIndex) => (
+          <G key={toneIndex} fill={getFill(colors, tone)}>
+            <Path
+              d={columns.map((_, columnIndex) => getSegmentPath(plot, columnIndex, toneIndex)).join('')}
+              fillOpacity={UNSELECTED_OPACITY}
+            />
+            <Path d={getSegmentPath(plot, frameProps.selectedIndex, toneIndex)} />
           </G>
         ))}
         {reference && (

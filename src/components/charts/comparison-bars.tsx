@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Legend, Row, StackedBar, Text } from '@/components/ui';
+import { Column, Deferred, Legend, Row, StackedBar, Text } from '@/components/ui';
 import type { Tone } from '@/theme';
 
 interface ComparisonBar {
@@ -22,25 +22,27 @@ export function ComparisonBars({ bars, parts }: ComparisonBarsProps) {
   const largestTotal = Math.max(1, ...bars.map(getTotal));
   const visibleParts = parts.filter((_, index) => bars.some((bar) => (bar.values[index] ?? 0) > 0));
   return (
-    <Column>
-      {bars.map((bar, barIndex) => (
-        <Column key={barIndex} gap={6}>
-          <Row justify="space-between" aria-hidden>
-            <Text variant="caption" color="textMuted" style={styles.label}>
-              {bar.label}
-            </Text>
-            <Text variant="strong">{bar.valueText}</Text>
-          </Row>
-          <View style={{ width: `${(100 * getTotal(bar)) / largestTotal}%` }}>
-            <StackedBar
-              accessibilityLabel={`${bar.label}, ${bar.valueText}`}
-              segments={parts.map((part, index) => ({ ...part, value: bar.values[index] ?? 0 }))}
-            />
-          </View>
-        </Column>
-      ))}
-      {visibleParts.length > 1 && <Legend items={visibleParts} />}
-    </Column>
+    <Deferred>
+      <Column>
+        {bars.map((bar, barIndex) => (
+          <Column key={barIndex} gap={6}>
+            <Row justify="space-between" aria-hidden>
+              <Text variant="caption" color="textMuted" style={styles.label}>
+                {bar.label}
+              </Text>
+              <Text variant="strong">{bar.valueText}</Text>
+            </Row>
+            <View style={{ width: `${(100 * getTotal(bar)) / largestTotal}%` }}>
+              <StackedBar
+                accessibilityLabel={`${bar.label}, ${bar.valueText}`}
+                segments={parts.map((part, index) => ({ ...part, value: bar.values[index] ?? 0 }))}
+              />
+            </View>
+          </Column>
+        ))}
+        {visibleParts.length > 1 && <Legend items={visibleParts} />}
+      </Column>
+    </Deferred>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Column, Deferred, HeroCard, MoneyText, Text } from '@/components/ui';
+import { Column, HeroCard, MoneyText, Text } from '@/components/ui';
 import type { Cents } from '@/domain/money/cents';
 
 interface ToolHeroProps {
@@ -29,7 +29,7 @@ export function ToolHero({ caption, answer, showsCents = false, note, children }
         )}
         {note ? <Text variant="caption">{note}</Text> : null}
       </Column>
-      <Deferred>{children}</Deferred>
+      {children}
     </HeroCard>
   );
 }

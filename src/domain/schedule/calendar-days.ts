@@ -90,7 +90,7 @@ export function getMonthStart(date: CivilDate, monthOffset = 0): CivilDate {
   return createCivilDate(getYear(date), getMonth(date) + monthOffset, 1);
 }
 
-function getMonthEnd(date: CivilDate): CivilDate {
+export function getMonthEnd(date: CivilDate): CivilDate {
   return addDays(getMonthStart(date, 1), -1);
 }
 

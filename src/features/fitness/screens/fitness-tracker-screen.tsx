@@ -1,4 +1,13 @@
-import { Button, Card, EmptyState, Footnote, Screen, StepperRow, useSheetDraft } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Deferred,
+  EmptyState,
+  Footnote,
+  Screen,
+  StepperRow,
+  useSheetDraft,
+} from '@/components/ui';
 import { MAXIMUM_WEEKLY_ALLOWANCE_MINUTES, type FitnessEntry } from '@/domain/fitness/fitness';
 import { useToday } from '@/store/clock';
 import { createId } from '@/store/create-id';
@@ -61,11 +70,13 @@ export function FitnessTrackerScreen() {
       <Footnote>
         {`Each agency sets its own program, often at most ${formatMinutes(usualDailyMinutes)} a day. Weeks run Sunday to Saturday, and unused time doesn’t carry over.`}
       </Footnote>
-      <EntryHistory
-        entries={entries}
-        allowanceMinutes={allowanceMinutes}
-        onEdit={(entry) => entrySheet.open(entry.id, entry)}
-      />
+      <Deferred>
+        <EntryHistory
+          entries={entries}
+          allowanceMinutes={allowanceMinutes}
+          onEdit={(entry) => entrySheet.open(entry.id, entry)}
+        />
+      </Deferred>
       <EntrySheet sheet={entrySheet} />
     </Screen>
   );

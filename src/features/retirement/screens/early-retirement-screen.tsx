@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { formatCount, formatDate, formatDollars, formatNumber } from '@/components/format';
 import { createMoneyRow, createPlusRow, createResultRow } from '@/components/paycheck/explanation';
 import { ArithmeticDisclosure, Assumptions, ToolHero } from '@/components/tools';
-import { Card, MoneyField, Notice, Screen, SectionHeader, StatRow } from '@/components/ui';
+import { Card, Deferred, MoneyField, Notice, Screen, SectionHeader, StatRow } from '@/components/ui';
 import { createCivilDate, getYear } from '@/domain/dates/civil-date';
 import { estimateEarlyRetirement, type EarlyRetirement } from '@/domain/retirement/early-retirement';
 import type { RetirementOutlook } from '@/domain/retirement/outlook';
@@ -119,21 +119,24 @@ function EarlyRetirementTool({ outlook }: { outlook: RetirementOutlook }) {
         <SocialSecurityField />
         <FactsRow outlook={outlook} />
       </Card>
-      {annuity && alternative && (
-        <>
-          <SectionHeader title="Leave early, or wait for full eligibility" />
-          <BreakEvenCard earlyAnnuity={annuity} alternative={alternative} />
-        </>
-      )}
-      {incentive.amount > 0 && (
-        <>
-          <SectionHeader title="Separation incentive" />
-          <Card>
-            <LumpSumBar tax={incentiveTax} />
-          </Card>
-          <LumpSumLines grossAmount={incentive.amount} tax={incentiveTax} />
-        </>
-      )}
+      <Deferred>
+        {' '}
+        {annuity && alternative && (
+          <>
+            <SectionHeader title="Leave early, or wait for full eligibility" />
+            <BreakEvenCard earlyAnnuity={annuity} alternative={alternative} />
+          </>
+        )}
+        {incentive.amount > 0 && (
+          <>
+            <SectionHeader title="Separation incentive" />
+            <Card>
+              <LumpSumBar tax={incentiveTax} />
+            </Card>
+            <LumpSumLines grossAmount={incentive.amount} tax={incentiveTax} />
+          </>
+        )}
+      </Deferred>
       <ArithmeticDisclosure
         rows={[
           createMoneyRow('Weekly pay', incentive.weeklyRate),

@@ -1,6 +1,6 @@
 import { formatCount, formatDate, formatMoney, formatMonthDay, formatPercent } from '@/components/format';
 import { ArithmeticDisclosure, Assumptions, ToolHero, YearlyRaiseField } from '@/components/tools';
-import { Card, EmptyState, HeroCard, Notice, Screen, SectionHeader } from '@/components/ui';
+import { Card, Deferred, EmptyState, HeroCard, Notice, Screen, SectionHeader } from '@/components/ui';
 import { getPayPeriod, getLeaveYear } from '@/domain/dates/pay-periods';
 
 import { RETIREMENT_LIMITS } from '@/domain/retirement/retirement-settings';
@@ -90,7 +90,7 @@ export function LeaveCashOutScreen() {
         />
       )}
       {hasHours && (
-        <>
+        <Deferred>
           <SectionHeader title="What you keep" />
           <LumpSumLines grossAmount={grossAmount} tax={tax} />
           <ArithmeticDisclosure
@@ -103,7 +103,7 @@ export function LeaveCashOutScreen() {
             ]}
             source="5 U.S.C. 5551; 5 CFR 550.1204 and 550.1205"
           />
-        </>
+        </Deferred>
       )}
       <Assumptions
         items={[
