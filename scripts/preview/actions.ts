@@ -30,9 +30,17 @@ export async function enterText(page: Page, name: string | RegExp, text: string)
   await page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
+/** In the browser, an inactive tab stays laid out behind the active one. */
+const OUTSIDE_INACTIVE_TABS = ':not([style*="z-index: -1"] *)';
+
 /** Waits until `text` is part of a visible element. */
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await page
+    .getByText(text)
+    .filter({ visible: true })
+    .and(page.locator(OUTSIDE_INACTIVE_TABS))
+    .first()
+    .waitFor();
 }
 
 /** Presses the control that opens the file picker, and picks a file with these bytes. */

@@ -1,9 +1,11 @@
 import { useMemo, useState } from 'react';
 
+import { applyDueStepIncreases } from '@/domain/career/upcoming-step';
 import type { PayInputs } from '@/domain/paycheck/paycheck';
 import { DEFAULT_DEDUCTIONS, deductionsSchema, type Deductions } from '@/domain/profile/deductions';
 import { profileSchema, type Profile } from '@/domain/profile/profile';
 
+import { useToday } from './clock';
 import { createStoredRecord } from './persistence/stored-record';
 import { useTables } from './tables/active-tables';
 
@@ -50,4 +52,14 @@ export function usePayInputs(): PayInputs {
   const profile = useProfile();
   const deductions = useDeductions();
   return useMemo(() => ({ tables, profile, deductions }), [tables, profile, deductions]);
+}
+
+/** The inputs at the step that is paid today, for results that hold one position steady. */
+export function useCurrentPayInputs(): PayInputs {
+  const inputs = usePayInputs();
+  const today = useToday();
+  return useMemo(
+    () => ({ ...inputs, profile: applyDueStepIncreases(inputs.tables, inputs.profile, today) }),
+    [inputs, today],
+  );
 }

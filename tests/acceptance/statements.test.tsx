@@ -49,7 +49,7 @@ test('acceptance check 8: a text PDF prefills the lines, and a difference over $
   await importFile(SAMPLE_BYTES);
 
   expect(await screen.findByLabelText('Gross pay')).toHaveDisplayValue('4,318.40');
-  expect(screen.getByLabelText('Federal income tax')).toHaveDisplayValue('559.86');
+  expect(await screen.findByLabelText('Federal income tax')).toHaveDisplayValue('559.86');
   await press('Save and compare');
 
   expect(

@@ -44,6 +44,10 @@ export async function renderApp(seed = {}, serviceOverrides = {}) {
       await act(async () => settings.setState(changes));
       await waitForPendingWork();
     },
+    /** Runs the idle tasks, and those that they schedule. */
+    async runIdleTasks() {
+      while (await act(async () => services.idleScheduler.runPendingTasks())) await waitForPendingWork();
+    },
     /** Quits the app and launches it again on the same storage. */
     async relaunch() {
       await waitForPendingWork();

@@ -11,8 +11,6 @@ import { describeDay, getDayAppearance, type DayAppearance } from './day-appeara
 /** Seven cells share the width of a phone, which limits how far their text can grow. */
 export const GRID_MAXIMUM_FONT_SCALE = 1.3;
 
-const CELL_MARGIN = 2;
-
 export function PaydayBadge({ style }: { style?: ViewStyle }) {
   return (
     <View style={[useStyles().paydayBadge, style]}>
@@ -62,14 +60,15 @@ export function DayCell({ day, pattern, isToday, onPress }: DayCellProps) {
   const { label, tone, isAbsence, dotTones, marker } = getDayAppearance(day, pattern);
   const accessibilityLabel = `${describeDay(day, pattern)}${isToday ? ', Today' : ''}`;
 
-  const tileStyle = [
-    styles.tile,
-    tone && getSharedStyle({ backgroundColor: colors[`${tone}Tint`] }),
-    tone && isAbsence && pattern.type === 'wheel' && [styles.absence, { borderColor: colors[tone] }],
-    isToday && styles.today,
-  ];
   const content = (
-    <>
+    <View
+      style={[
+        styles.tile,
+        tone && getSharedStyle({ backgroundColor: colors[`${tone}Tint`] }),
+        tone && isAbsence && pattern.type === 'wheel' && [styles.absence, { borderColor: colors[tone] }],
+        isToday && styles.today,
+      ]}
+    >
       <Text
         variant="strong"
         weight={tone ? 'semibold' : 'regular'}
@@ -81,20 +80,15 @@ export function DayCell({ day, pattern, isToday, onPress }: DayCellProps) {
       <DayLabel label={label} color={tone ?? 'textMuted'} marker={marker} />
       {dotTones.length > 0 && <DayDots tones={dotTones} />}
       {day.payday && <PaydayBadge style={styles.corner} />}
-    </>
+    </View>
   );
 
   return onPress ? (
-    <Touchable
-      accessibilityLabel={accessibilityLabel}
-      hitSlop={CELL_MARGIN}
-      onPress={() => onPress(day.date)}
-      style={tileStyle}
-    >
+    <Touchable accessibilityLabel={accessibilityLabel} onPress={() => onPress(day.date)} style={styles.cell}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="img" aria-label={accessibilityLabel} style={tileStyle}>
+    <View accessible role="img" aria-label={accessibilityLabel} style={styles.cell}>
       {content}
     </View>
   );
@@ -102,13 +96,13 @@ export function DayCell({ day, pattern, isToday, onPress }: DayCellProps) {
 
 /** Takes the space of a day that belongs to another month. */
 export function BlankCell() {
-  return <View style={useStyles().tile} />;
+  return <View style={useStyles().cell} />;
 }
 
 const useStyles = createStyles((colors) => ({
+  cell: { flex: 1, padding: 2 },
   tile: {
-    flex: 1,
-    margin: CELL_MARGIN,
+    flexGrow: 1,
     minHeight: 48,
     alignItems: 'center',
     paddingTop: 2,

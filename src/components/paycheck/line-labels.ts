@@ -1,6 +1,6 @@
 import { formatCount, formatRate } from '@/components/format';
 import type { LineCategory, PaycheckLine } from '@/domain/paycheck/lines';
-import type { FilingStatus, RetirementPlan } from '@/domain/tables/common-schemas';
+import { filingStatusSchema, type FilingStatus, type RetirementPlan } from '@/domain/tables/common-schemas';
 import type { LocalTax } from '@/domain/tax/local-tax';
 import type { Tone } from '@/theme';
 
@@ -17,6 +17,12 @@ export const FILING_STATUS_LABELS: Record<FilingStatus, string> = {
   married_joint: 'Married filing jointly',
   head_household: 'Head of household',
 };
+
+/** The choices as Form W-4 words them. */
+export const FILING_STATUS_OPTIONS = filingStatusSchema.options.map((value) => ({
+  value,
+  label: value === 'single' ? 'Single or married filing separately' : FILING_STATUS_LABELS[value],
+}));
 
 export const RETIREMENT_PLAN_LABELS: Record<RetirementPlan, { name: string; hired: string }> = {
   FERS: { name: 'FERS', hired: 'Hired before 2013' },

@@ -44,3 +44,10 @@ export function confirmStepIncrease(tables: Tables, profile: Profile, increase: 
     lastStepIncreaseDate: increase.effectiveDate,
   };
 }
+
+/** `profile` with every step increase that has taken effect by `today`, whether or not the user has confirmed it. */
+export function applyDueStepIncreases(tables: Tables, profile: Profile, today: CivilDate): Profile {
+  const step = getUpcomingStep(tables, profile, today);
+  if (step.status !== 'scheduled' || step.effectiveDate > today) return profile;
+  return applyDueStepIncreases(tables, confirmStepIncrease(tables, profile, step), today);
+}

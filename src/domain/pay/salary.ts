@@ -8,7 +8,7 @@ import {
 } from '../tables/pay-table-schema';
 import { getLocality } from './locality';
 import type { Position } from './position';
-import { matchSpecialRates, type SpecialRateMatch } from './special-rates';
+import { listAppliedSpecialRates, matchSpecialRates, type SpecialRateMatch } from './special-rates';
 
 const STEPS = Array.from({ length: MAXIMUM_STEP }, (_, index) => index + 1);
 const GRADES = Array.from({ length: MAXIMUM_GRADE }, (_, index) => index + 1);
@@ -50,14 +50,11 @@ export interface Salary {
 }
 
 export function resolvePayScale(payTable: PayTable, position: Position): PayScale {
-  const specialRateTables = matchSpecialRates(payTable, position)
-    .filter((match) => match.isApplied)
-    .map((match) => match.table);
   return {
     payTable,
     locality: getLocality(payTable, position.localityCode),
     baseRates: position.isLawEnforcementOfficer ? payTable.lawEnforcementBaseRates : payTable.baseRates,
-    specialRateTables,
+    specialRateTables: listAppliedSpecialRates(payTable, position),
   };
 }
 

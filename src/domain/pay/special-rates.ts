@@ -65,24 +65,40 @@ function getLocationCoverage(table: SpecialRateTable, payTable: PayTable, positi
     : 'uncertain';
 }
 
+function listSeriesTables(payTable: PayTable, { series }: Position): SpecialRateTable[] {
+  const tablesBySeries = indexTablesBySeries(payTable);
+  return tablesBySeries.get(series ?? WILDCARD_CODE) ?? tablesBySeries.get(WILDCARD_CODE) ?? [];
+}
+
+/** Undefined when `table` excludes the position's location or agency. */
+function matchTable(
+  table: SpecialRateTable,
+  payTable: PayTable,
+  position: Position,
+): SpecialRateMatch | undefined {
+  const locationCoverage = getLocationCoverage(table, payTable, position);
+  const agencyCoverage = getAgencyCoverage(table, position.agencyCode);
+  if (locationCoverage === 'excluded' || agencyCoverage === 'excluded') return undefined;
+
+  const conditions: SpecialRateCondition[] = [];
+  if (table.restriction) conditions.push('restriction');
+  if (agencyCoverage === 'uncertain') conditions.push('agency');
+  if (locationCoverage === 'uncertain') conditions.push('location');
+  if (table.evidenceYear < MINIMUM_EVIDENCE_YEAR) conditions.push('outdated');
+  const isApplied = conditions.length === 0 || table.tableNo === position.confirmedSpecialRateTable;
+  return { table, conditions, isApplied };
+}
+
 /** The tables that cover, or may cover, the position's series, location and agency, at any grade. */
 export function matchSpecialRates(payTable: PayTable, position: Position): SpecialRateMatch[] {
-  const tablesBySeries = indexTablesBySeries(payTable);
-  const tables =
-    tablesBySeries.get(position.series ?? WILDCARD_CODE) ?? tablesBySeries.get(WILDCARD_CODE) ?? [];
-  const matches: SpecialRateMatch[] = [];
-  for (const table of tables) {
-    const locationCoverage = getLocationCoverage(table, payTable, position);
-    const agencyCoverage = getAgencyCoverage(table, position.agencyCode);
-    if (locationCoverage === 'excluded' || agencyCoverage === 'excluded') continue;
+  return listSeriesTables(payTable, position).flatMap((table) => matchTable(table, payTable, position) ?? []);
+}
 
-    const conditions: SpecialRateCondition[] = [];
-    if (table.restriction) conditions.push('restriction');
-    if (agencyCoverage === 'uncertain') conditions.push('agency');
-    if (locationCoverage === 'uncertain') conditions.push('location');
-    if (table.evidenceYear < MINIMUM_EVIDENCE_YEAR) conditions.push('outdated');
-    const isApplied = conditions.length === 0 || table.tableNo === position.confirmedSpecialRateTable;
-    matches.push({ table, conditions, isApplied });
-  }
-  return matches;
+/** The tables that pay the position. Every paycheck calls this, so it skips restricted tables before matching. */
+export function listAppliedSpecialRates(payTable: PayTable, position: Position): SpecialRateTable[] {
+  return listSeriesTables(payTable, position).filter(
+    (table) =>
+      (!table.restriction || table.tableNo === position.confirmedSpecialRateTable) &&
+      matchTable(table, payTable, position)?.isApplied,
+  );
 }

@@ -6,8 +6,10 @@ import { ZERO_CENTS } from '@/domain/money/cents';
 import type { Paycheck } from '@/domain/paycheck/paycheck';
 import { getStatementCode, hasMarylandCountyTax } from '@/domain/statement/compare-statement';
 import type { ParsedStatement } from '@/domain/statement/parser/parse-statement';
-import { statementSchema, type Statement } from '@/domain/statement/statement';
+import { statementSchema, type Statement, type StatementLine } from '@/domain/statement/statement';
 import { createId } from '@/store/create-id';
+
+import { CODE_LABELS } from './line-texts';
 
 /** The stored schema, plus the rules that an unfinished draft can break. */
 export const statementFormSchema = statementSchema
@@ -66,7 +68,13 @@ export function createImportedDraft({
   };
 }
 
+/** The printed label of an unclassified line can name a person, so only the review shows it. */
+function removePrintedLabel(line: StatementLine): StatementLine {
+  return line.code === 'unclassified' ? { ...line, label: CODE_LABELS.other } : line;
+}
+
 /** Drops the empty lines. Throws when `draft` has no period end. */
 export function convertDraft(draft: StatementDraft): Statement {
-  return statementSchema.parse({ ...draft, lines: draft.lines.filter(({ amount }) => amount !== 0) });
+  const lines = draft.lines.filter(({ amount }) => amount !== 0).map(removePrintedLabel);
+  return statementSchema.parse({ ...draft, lines });
 }

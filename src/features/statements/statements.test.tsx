@@ -10,6 +10,7 @@ import { DFAS_PAGES } from '../../../dev/samples/statements/providers';
 import { createSampleHistory, createSampleStatement } from '../../../dev/samples/statements/saved-statements';
 import { writePdf } from '../../../dev/samples/statements/write-pdf';
 import { enterText, openTab, press, renderApp, waitForPendingWork } from '../../../tests/support/render-app';
+import { CODE_LABELS } from './line-texts';
 
 async function openStatements(statements = [], serviceOverrides = {}) {
   const app = await renderApp(
@@ -99,6 +100,24 @@ describe('importing', () => {
     expect(
       screen.getAllByLabelText('Vision insurance').find(({ type }) => type === 'TextInput'),
     ).toHaveDisplayValue('45');
+  });
+
+  test.each([
+    ['left unclassified', []],
+    ['classified as another deduction', ['Choose what it is', CODE_LABELS.other]],
+  ])('the printed label of a deduction that is %s is not stored', async (_, controlLabels) => {
+    const { services, storageEntries } = await openStatements();
+    services.documents.nextFile = await writePdf([
+      [createParagraph('Gross pay 1,000.00', 'Net pay 955.00', 'Deductions', 'Payee Surname 45.00')],
+    ]);
+    await press('Import PDF');
+    await enterText('Pay period end', '10/3/2026');
+    for (const label of [...controlLabels, 'Save and compare']) await press(label);
+    await waitForPendingWork();
+
+    expect(JSON.parse(storageEntries.get(statementsRecord.storageKey)).value[0].lines).toEqual([
+      expect.objectContaining({ label: CODE_LABELS.other, amount: 45_00 }),
+    ]);
   });
 
   test('Cancel discards a file that arrives later', async () => {

@@ -15,7 +15,7 @@ import { applyJob } from '@/domain/profile/profile';
 import { useToday } from '../clock';
 import { createStoredRecord } from '../persistence/stored-record';
 import { savedPositionsRecord } from '../positions';
-import { usePayInputs } from '../profile';
+import { useCurrentPayInputs } from '../profile';
 
 const CURRENT_JOB: JobChoice = { source: { kind: 'current' } };
 
@@ -31,7 +31,7 @@ export function updateComparisonSettings(changes: Partial<ComparisonSettings>): 
 }
 
 export function useRaise(): { raisePercent: number; inputs: PayInputs; raisedInputs: PayInputs } {
-  const inputs = usePayInputs();
+  const inputs = useCurrentPayInputs();
   const today = useToday();
   const typedPercent = comparisonsRecord.useSelector((settings) => settings.raisePercent);
   const raisePercent = typedPercent ?? listRecentRaises(inputs.tables)[0]?.baseRaisePercent ?? 0;
@@ -54,7 +54,7 @@ export type JobSlot = 'firstJob' | 'secondJob' | 'federalJob';
  * job is then a saved position that differs from it, or a suggestion.
  */
 export function useComparedJob(slot: JobSlot): ComparedJob {
-  const inputs = usePayInputs();
+  const inputs = useCurrentPayInputs();
   const today = useToday();
   const savedPositions = savedPositionsRecord.useValue();
   const storedChoice = comparisonsRecord.useSelector((settings) => settings[slot]);

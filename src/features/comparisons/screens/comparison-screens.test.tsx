@@ -43,6 +43,11 @@ describe('position comparison', () => {
     expect(screen.getByLabelText(/^Local income tax, A \$0\.00, B \$[1-9]/)).toBeVisible();
   });
 
+  test('the current position is at a step that has taken effect but is not confirmed', async () => {
+    await openTool('Compare positions', { date: '2027-01-10' });
+    expect(screen.getByLabelText(/^Salary, A \$116,071,/)).toBeVisible();
+  });
+
   test('a position entered on the spot replaces the current one', async () => {
     await openTool('Compare positions');
     await press(/^Position A · Current/);

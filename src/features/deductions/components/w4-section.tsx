@@ -1,19 +1,13 @@
 import { formatDollars } from '@/components/format';
-import { FILING_STATUS_LABELS } from '@/components/paycheck';
+import { FILING_STATUS_OPTIONS } from '@/components/paycheck';
 import { Card, ListGroup, OptionList, SectionHeader, StepperRow, SwitchRow } from '@/components/ui';
 import { toCents } from '@/domain/money/cents';
 import { MAXIMUM_DEPENDENT_COUNT, type W4 } from '@/domain/profile/deductions';
-import { filingStatusSchema } from '@/domain/tables/common-schemas';
 import { calculateDependentCredits } from '@/domain/tax/federal-tax';
 
 import type { DraftProps } from '../hooks/use-deductions-draft';
 import { AmountField } from './amount-field';
 import { DeductionCard } from './deduction-card';
-
-const FILING_STATUS_OPTIONS = filingStatusSchema.options.map((value) => ({
-  value,
-  label: value === 'single' ? 'Single or married filing separately' : FILING_STATUS_LABELS[value],
-}));
 
 interface StepProps extends DraftProps {
   onChange: (changes: Partial<W4>) => void;

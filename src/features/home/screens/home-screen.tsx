@@ -59,7 +59,7 @@ export function HomeScreen() {
       <CalculatorLink />
       <SetupSuggestions suggestsReminders={!isPremium && step.status === 'date_missing'} />
       {!isPremium && <LockedTrackers />}
-      <Text variant="label" weight="regular" color="textMuted" align="center">
+      <Text variant="label" weight="regular" color="textMuted" align="center" testID="table-years">
         {formatTableYears(paycheck.years)}
       </Text>
     </Screen>

@@ -1,20 +1,15 @@
 import { formatRate } from '@/components/format';
-import { FILING_STATUS_LABELS, RETIREMENT_PLAN_LABELS } from '@/components/paycheck';
+import { FILING_STATUS_OPTIONS, RETIREMENT_PLAN_LABELS } from '@/components/paycheck';
 import { PayrollProviderField } from '@/components/position/payroll-provider-field';
 import { Footnote, OptionList, SectionHeader } from '@/components/ui';
 import { getYear } from '@/domain/dates/civil-date';
 import { DEFAULT_DEDUCTIONS } from '@/domain/profile/deductions';
-import { filingStatusSchema, retirementPlanSchema } from '@/domain/tables/common-schemas';
+import { retirementPlanSchema } from '@/domain/tables/common-schemas';
 import { getFederalRules } from '@/domain/tables/selectors';
 import { useToday } from '@/store/clock';
 import { useTables } from '@/store/tables/active-tables';
 
 import type { OnboardingStepProps } from '../onboarding-form';
-
-const FILING_STATUS_OPTIONS = filingStatusSchema.options.map((value) => ({
-  value,
-  label: FILING_STATUS_LABELS[value],
-}));
 
 export function WithholdingStep({ draft, onChange }: OnboardingStepProps) {
   const rules = getFederalRules(useTables(), getYear(useToday()));

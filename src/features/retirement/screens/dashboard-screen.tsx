@@ -8,6 +8,7 @@ import { getMonthlyAverage } from '@/domain/paycheck/pay-year';
 import type { RetirementOutlook } from '@/domain/retirement/outlook';
 import { projectRetirementIncome } from '@/domain/retirement/retirement-income';
 import { useRetirementOutlook } from '@/store/planning/retirement';
+import { useCurrentPayInputs } from '@/store/profile';
 import { spacing } from '@/theme';
 
 import { CountdownHero } from '../components/countdown-hero';
@@ -27,7 +28,8 @@ import { describeVesting } from '../retirement-texts';
 const TITLE = 'Retirement dashboard';
 
 function Dashboard({ outlook }: { outlook: RetirementOutlook }) {
-  const { inputs, career, settings, retirementDate, fullEligibility } = outlook;
+  const inputs = useCurrentPayInputs();
+  const { career, settings, retirementDate, fullEligibility } = outlook;
   const income = useMemo(() => projectRetirementIncome(outlook, outlook.retirementDate), [outlook]);
   const takeHome = useMemo(
     () => getMonthlyAverage(calculateSteadyPay(inputs, career.today).year.net),

@@ -45,7 +45,7 @@ export function LineFields({ form: { control, draft, changeField, trackField } }
   function selectCode(code: DeductionCode) {
     const line: StatementLine = {
       code,
-      label: code === 'other' ? getStatementLineLabel(targetLine ?? { code }) : undefined,
+      label: code === 'other' ? CODE_LABELS.other : undefined,
       amount: targetLine?.amount ?? ZERO_CENTS,
     };
     if (typeof sheetTarget === 'number') update(sheetTarget, line);
