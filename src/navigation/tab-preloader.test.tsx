@@ -4,19 +4,22 @@ import { deductionsRecord } from '@/store/profile';
 
 import { openTab, renderApp } from '../../tests/support/render-app';
 
-function queryHiddenHeading(name) {
-  return screen.queryByRole('heading', { name, includeHiddenElements: true });
+/** The tab bar has the same text, but not as a heading. */
+function findHeading(text) {
+  return screen
+    .getAllByText(text, { includeHiddenElements: true })
+    .find(({ props }) => props.role === 'heading');
 }
 
 test('only Home is mounted at launch', async () => {
   await renderApp({ premium: 'active' });
-  expect(queryHiddenHeading('Calculator')).toBeNull();
+  expect(findHeading('Calculator')).toBeUndefined();
 });
 
 test.each(['Calculator', 'Schedule', 'Career', 'Tools'])('%s mounts when the app is idle', async (name) => {
   const app = await renderApp({ premium: 'active' });
   await app.runIdleTasks();
-  expect(queryHiddenHeading(name)).toBeOnTheScreen();
+  expect(findHeading(name)).toBeOnTheScreen();
 });
 
 test('a locked tab is not preloaded, so the store is not asked for its products', async () => {

@@ -11,7 +11,10 @@ interface StackProps extends ViewProps {
 
 export function Column({ gap = spacing.md, align, fill, style, ...viewProps }: StackProps) {
   return (
-    <View {...viewProps} style={[getSharedStyle({ gap, alignItems: align }), fill && styles.fill, style]} />
+    <View
+      {...viewProps}
+      style={[getSharedStyle({ rowGap: gap, alignItems: align }), fill && styles.fill, style]}
+    />
   );
 }
 
@@ -30,7 +33,8 @@ export function Row({
   ...viewProps
 }: RowProps) {
   const rowStyle = getSharedStyle({
-    gap,
+    rowGap: gap,
+    columnGap: gap,
     alignItems: align,
     flexDirection: 'row',
     justifyContent: justify,
