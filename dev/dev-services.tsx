@@ -13,7 +13,7 @@ import { createHttpTableSource } from '@/services/table-source.http';
 import { TABLE_SERVER_PORT } from '../server/port';
 import { BrowserDatePicker } from './browser/date-picker';
 import { browserDocumentService } from './browser/documents';
-import { browserIdleScheduler } from './browser/idle-scheduler';
+import { timerIdleScheduler } from './browser/idle-scheduler';
 import { browserSharingService } from './browser/sharing';
 import { createDevSettingsStore, DEV_SETTINGS_KEY, type DevSettingsStore } from './dev-settings';
 import { createFakeServices, type FakeServices } from './fake-services';
@@ -49,7 +49,7 @@ function createPlatformServices(fakes: FakeServices): Services {
     notifications,
     widget,
     documents: browserDocumentService,
-    idleScheduler: browserIdleScheduler,
+    ...(!('requestIdleCallback' in globalThis) && { idleScheduler: timerIdleScheduler }),
     sharing: browserSharingService,
     systemUi: fakes.systemUi,
     DatePicker: BrowserDatePicker,

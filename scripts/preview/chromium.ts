@@ -1,14 +1,14 @@
 import { execFileSync } from 'node:child_process';
 
-import { chromium, type Browser, type LaunchOptions } from 'playwright-core';
+import { chromium, type Browser } from 'playwright-core';
 
-/** Selects the browser at `CHROMIUM_PATH`, or else the `chromium` on PATH. */
-export function getLaunchOptions(): LaunchOptions {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  return { executablePath, args: ['--disable-quic', '--font-render-hinting=none'] };
+export const CHROMIUM_FLAGS = ['--disable-quic', '--font-render-hinting=none'];
+
+/** `CHROMIUM_PATH`, or else the `chromium` on PATH. */
+export function getChromiumPath(): string {
+  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 }
 
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch(getLaunchOptions());
+  return chromium.launch({ executablePath: getChromiumPath(), args: CHROMIUM_FLAGS });
 }

@@ -14,18 +14,19 @@ const ACTION_TIMEOUT_MILLISECONDS = 15_000;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-export const PHONE_CONTEXT_OPTIONS = {
-  viewport: PHONE_VIEWPORT,
-  timezoneId: 'America/New_York',
-  reducedMotion: 'reduce',
-} as const;
-
 export interface PageOptions extends Seed {
   /** A deep link path, without the leading slash. */
   path?: string;
 }
 
 export type Preview = Awaited<ReturnType<typeof startPreview>>;
+
+/** The `localStorage` items that start the app in the state of `seed`. */
+export function listStorageItems(seed: Seed): { name: string; value: string }[] {
+  const { settings, entries } = resolveSeed(seed);
+  const items = new Map([...entries, [DEV_SETTINGS_KEY, JSON.stringify(settings)]]);
+  return [...items].map(([name, value]) => ({ name, value }));
+}
 
 /** Serves the output of `npm run export:preview` on loopback and opens it in headless Chromium. */
 export async function startPreview() {
@@ -37,19 +38,13 @@ export async function startPreview() {
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const browser = await launchChromium();
 
-  function createStorageState(seed: Seed) {
-    const { settings, entries } = resolveSeed(seed);
-    const localStorage = [...new Map([...entries, [DEV_SETTINGS_KEY, JSON.stringify(settings)]])].map(
-      ([name, value]) => ({ name, value }),
-    );
-    return { cookies: [], origins: [{ origin, localStorage }] };
-  }
-
   /** Creates a page with seeded storage. `errors` collects its console errors and uncaught exceptions. */
   async function createPage(seed: Seed, contextOptions: BrowserContextOptions = {}) {
     const context = await browser.newContext({
-      ...PHONE_CONTEXT_OPTIONS,
-      storageState: createStorageState(seed),
+      viewport: PHONE_VIEWPORT,
+      timezoneId: 'America/New_York',
+      reducedMotion: 'reduce',
+      storageState: { cookies: [], origins: [{ origin, localStorage: listStorageItems(seed) }] },
       ...contextOptions,
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MILLISECONDS);
@@ -69,7 +64,6 @@ export async function startPreview() {
 
   return {
     origin,
-    createStorageState,
     createPage,
     loadApp,
     async openPage({ path: linkPath, ...seed }: PageOptions, contextOptions?: BrowserContextOptions) {

@@ -10,6 +10,7 @@ import {
   ListRow,
   Notice,
   SearchField,
+  SearchResult,
   SectionHeader,
 } from '@/components/ui';
 import { getLocality } from '@/domain/pay/locality';
@@ -77,25 +78,30 @@ export function LocalitySearch({
       {options.length > 0 && (
         <ListGroup>
           {options.map((option, index) => (
-            <ListRow
-              key={index}
-              title={option.title}
-              subtitle={option.subtitle}
-              value={formatPercent(option.locality.percent)}
-              valueColor="accent"
-              hasChevron={false}
-              leading={
-                isSelected(option) ? (
-                  <Icon name="checkmark-circle" size={22} />
-                ) : (
-                  <Icon name={option.town ? 'location-outline' : 'map-outline'} size={22} color="textMuted" />
-                )
-              }
-              onPress={() => {
-                playSelectionHaptic();
-                onSelect({ locality: option.locality, town: option.town });
-              }}
-            />
+            <SearchResult key={index} index={index}>
+              <ListRow
+                title={option.title}
+                subtitle={option.subtitle}
+                value={formatPercent(option.locality.percent)}
+                valueColor="accent"
+                hasChevron={false}
+                leading={
+                  isSelected(option) ? (
+                    <Icon name="checkmark-circle" size={22} />
+                  ) : (
+                    <Icon
+                      name={option.town ? 'location-outline' : 'map-outline'}
+                      size={22}
+                      color="textMuted"
+                    />
+                  )
+                }
+                onPress={() => {
+                  playSelectionHaptic();
+                  onSelect({ locality: option.locality, town: option.town });
+                }}
+              />
+            </SearchResult>
           ))}
         </ListGroup>
       )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { playSelectionHaptic } from '@/services/haptics';
-import { MINIMUM_TOUCH_SIZE, radii, spacing, useTheme, type Tone } from '@/theme';
+import { getSharedStyle, MINIMUM_TOUCH_SIZE, radii, spacing, useTheme, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
@@ -24,6 +24,7 @@ export function Chip({ label, onPress, accessibilityLabel = label, icon, tone, i
   const color = tone ?? (isSelected ? 'accent' : 'text');
   const backgroundColor = color === 'text' ? colors.surface : colors[`${color}Tint`];
   const restingBorderColor = color === 'text' ? colors.border : backgroundColor;
+  const borderColor = isSelected ? colors[color] : restingBorderColor;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -33,7 +34,7 @@ export function Chip({ label, onPress, accessibilityLabel = label, icon, tone, i
         playSelectionHaptic();
         onPress();
       }}
-      style={[styles.chip, { backgroundColor, borderColor: isSelected ? colors[color] : restingBorderColor }]}
+      style={[styles.chip, getSharedStyle({ backgroundColor, borderColor })]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="caption" weight="semibold" color={color} style={styles.label}>

@@ -4,3 +4,10 @@ import { useDeferredValue, type ReactNode } from 'react';
 export function Deferred({ children }: { children: ReactNode }) {
   return useDeferredValue(children);
 }
+
+const ROWS_ABOVE_KEYBOARD = 6;
+
+/** A row of search results. One that the keyboard covers is deferred. */
+export function SearchResult({ index, children }: { index: number; children: ReactNode }) {
+  return index < ROWS_ABOVE_KEYBOARD ? children : <Deferred>{children}</Deferred>;
+}

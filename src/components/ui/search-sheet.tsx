@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
 
+import { SearchResult } from './deferred';
 import { EmptyState } from './empty-state';
 import { Divider } from './layout';
 import { RadioRow } from './list';
@@ -43,14 +44,16 @@ function SearchList<Value>({
         data={searchOptions(query)}
         // Index keys let a keystroke update the rows instead of replacing them.
         keyExtractor={(_, index) => String(index)}
-        renderItem={({ item: option }) => (
-          <RadioRow
-            title={option.label}
-            subtitle={option.description}
-            value={option.detail}
-            isSelected={option.value === value}
-            onSelect={() => onChange(option.value)}
-          />
+        renderItem={({ item: option, index }) => (
+          <SearchResult index={index}>
+            <RadioRow
+              title={option.label}
+              subtitle={option.description}
+              value={option.detail}
+              isSelected={option.value === value}
+              onSelect={() => onChange(option.value)}
+            />
+          </SearchResult>
         )}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<EmptyState icon="search-outline" title="No match" message={emptyMessage} />}
