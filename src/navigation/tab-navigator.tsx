@@ -26,6 +26,8 @@ export function TabNavigator() {
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,
+        // Stops the inherited value of an inactive tab here, so that a switch does not restyle two whole screens.
+        sceneStyle: { pointerEvents: 'auto' },
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { formatPercent } from '@/components/format';
 import {
@@ -9,6 +9,7 @@ import {
   ListGroup,
   ListRow,
   Notice,
+  ROWS_ABOVE_KEYBOARD,
   SearchField,
   SearchResult,
   SectionHeader,
@@ -52,6 +53,8 @@ export function LocalitySearch({
   useGazetteerPreload();
   const [isBrowsing, setIsBrowsing] = useState(false);
   const options = isBrowsing ? listAreaOptions(payTable) : searchWorkplaces(payTable, query);
+  // New rows that the keyboard covers mount at low priority.
+  const rowCount = Math.max(ROWS_ABOVE_KEYBOARD, useDeferredValue(options.length));
   const isQueryBlank = query.trim() === '';
 
   function isSelected({ locality, town }: WorkplaceOption): boolean {
@@ -77,7 +80,7 @@ export function LocalitySearch({
       {error && <Notice tone="danger" message={error} />}
       {options.length > 0 && (
         <ListGroup>
-          {options.map((option, index) => (
+          {options.slice(0, rowCount).map((option, index) => (
             <SearchResult key={index} index={index}>
               <ListRow
                 title={option.title}

@@ -5,7 +5,7 @@ export function Deferred({ children }: { children: ReactNode }) {
   return useDeferredValue(children);
 }
 
-const ROWS_ABOVE_KEYBOARD = 6;
+export const ROWS_ABOVE_KEYBOARD = 6;
 
 /** A row of search results. One that the keyboard covers is deferred. */
 export function SearchResult({ index, children }: { index: number; children: ReactNode }) {

@@ -153,6 +153,15 @@ function SheetSurface({
     return () => subscription.remove();
   }, [isOpen]);
 
+  // A ref, because a changed `onClose` prop would render the whole sheet again as it starts to fade.
+  const isOpenRef = useRef(isOpen);
+  useEffect(() => {
+    isOpenRef.current = isOpen;
+  }, [isOpen]);
+  function handleDismissal() {
+    if (isOpenRef.current) onClose();
+  }
+
   function focusTitle(snapIndex: number) {
     if (snapIndex === 0 && titleRef.current) systemUi.moveScreenReaderFocus(titleRef.current);
   }
@@ -200,7 +209,7 @@ function SheetSurface({
         backgroundComponent={Background}
         handleComponent={Handle}
         onChange={focusTitle}
-        onClose={isOpen ? onClose : undefined}
+        onClose={handleDismissal}
         style={{ marginHorizontal: Math.max(0, (width - MAXIMUM_CONTENT_WIDTH) / 2) }}
       >
         {isFullHeight ? (

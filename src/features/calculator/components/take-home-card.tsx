@@ -1,6 +1,6 @@
 import { formatWeekdayDate } from '@/components/format';
 import { PaySplitBar } from '@/components/pay-summary/pay-split-bar';
-import { CardHeader, Column, HeroCard, MoneyText, SegmentedControl, Text } from '@/components/ui';
+import { CardHeader, Column, Deferred, HeroCard, MoneyText, SegmentedControl, Text } from '@/components/ui';
 
 import type { Calculation } from '../hooks/use-calculation';
 import { getPeriodSplit, PERIOD_OPTIONS, type Period } from '../period';
@@ -39,7 +39,9 @@ export function TakeHomeCard({ calculation, period, onChangePeriod }: TakeHomeCa
           {captions[period]}
         </Text>
       </Column>
-      <PaySplitBar split={split} hasLegend />
+      <Deferred>
+        <PaySplitBar split={split} hasLegend />
+      </Deferred>
     </HeroCard>
   );
 }
