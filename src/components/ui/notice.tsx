@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { IsBackgroundScreenContext } from '@/store/screen-priority';
 import { radii, spacing, useTheme, type Tone } from '@/theme';
 
 import { Button, IconButton } from './button';
@@ -47,7 +48,8 @@ export function Notice({
   isAnnounced,
 }: NoticeProps) {
   const { colors } = useTheme();
-  const shouldAnnounce = isAnnounced ?? tone === 'danger';
+  const isInBackground = useContext(IsBackgroundScreenContext);
+  const shouldAnnounce = (isAnnounced ?? tone === 'danger') && !isInBackground;
 
   useEffect(() => {
     if (shouldAnnounce) AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
