@@ -23,7 +23,7 @@ const HERO_SCROLL_OFFSET = 110;
 /** At large text sizes a taller footer scrolls, so that it cannot cover the content. */
 const MAXIMUM_FOOTER_SHARE = 0.45;
 
-/** The sections that mount with the screen: its answer and its first inputs. The others follow at low priority. */
+/** The sections that mount with the screen, which hold its answer. The others follow at low priority. */
 const FIRST_SECTION_COUNT = 2;
 
 interface ScreenProps {
@@ -48,7 +48,8 @@ interface ScreenProps {
 
 function Sections({ children }: { children: ReactNode }) {
   const sectionCount = useDeferredValue(Infinity, FIRST_SECTION_COUNT);
-  return Children.toArray(children).slice(0, sectionCount);
+  // The index also counts absent sections, so one that appears cannot unmount a later one.
+  return Children.map(children, (section, index) => index < sectionCount && section);
 }
 
 export function Screen({
