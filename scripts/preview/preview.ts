@@ -21,11 +21,11 @@ export interface PageOptions extends Seed {
 
 export type Preview = Awaited<ReturnType<typeof startPreview>>;
 
-/** The `localStorage` items that start the app in the state of `seed`. */
-export function listStorageItems(seed: Seed): { name: string; value: string }[] {
+/** A page script that writes the state of `seed` to `localStorage`. */
+export function createSeedScript(seed: Seed): string {
   const { settings, entries } = resolveSeed(seed);
-  const items = new Map([...entries, [DEV_SETTINGS_KEY, JSON.stringify(settings)]]);
-  return [...items].map(([name, value]) => ({ name, value }));
+  const items = JSON.stringify([...entries, [DEV_SETTINGS_KEY, JSON.stringify(settings)]]);
+  return `for (const [key, text] of ${items}) localStorage.setItem(key, text);`;
 }
 
 /** Serves the output of `npm run export:preview` on loopback and opens it in headless Chromium. */
@@ -44,9 +44,12 @@ export async function startPreview() {
       viewport: PHONE_VIEWPORT,
       timezoneId: 'America/New_York',
       reducedMotion: 'reduce',
-      storageState: { cookies: [], origins: [{ origin, localStorage: listStorageItems(seed) }] },
       ...contextOptions,
     });
+    // Playwright's `storageState` writes from a page that it then closes, which can lose the last items.
+    await context.addInitScript(
+      `if (origin === '${origin}' && localStorage.length === 0) { ${createSeedScript(seed)} }`,
+    );
     context.setDefaultTimeout(ACTION_TIMEOUT_MILLISECONDS);
     const page = await context.newPage();
     const errors: string[] = [];
