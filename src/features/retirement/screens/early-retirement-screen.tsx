@@ -120,7 +120,6 @@ function EarlyRetirementTool({ outlook }: { outlook: RetirementOutlook }) {
         <FactsRow outlook={outlook} />
       </Card>
       <Deferred>
-        {' '}
         {annuity && alternative && (
           <>
             <SectionHeader title="Leave early, or wait for full eligibility" />
