@@ -1,3 +1,4 @@
+// Metro defers a named import until its first use; the default import would evaluate axios at launch.
 import { create as createHttpClient, HttpStatusCode, isAxiosError } from 'axios';
 
 import { MAXIMUM_TABLES_BYTES } from '@/domain/tables/tables-schema';

@@ -7,8 +7,7 @@ import { spacing } from '@/theme';
 import { SearchResult } from './deferred';
 import { EmptyState } from './empty-state';
 import { Divider } from './layout';
-import { RadioRow } from './list';
-import type { SelectOption } from './select-field';
+import { OptionRow, type SelectOption } from './select-field';
 import { Sheet } from './sheet';
 import { SearchField } from './text-field';
 
@@ -46,13 +45,7 @@ function SearchList<Value>({
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item: option, index }) => (
           <SearchResult index={index}>
-            <RadioRow
-              title={option.label}
-              subtitle={option.description}
-              value={option.detail}
-              isSelected={option.value === value}
-              onSelect={() => onChange(option.value)}
-            />
+            <OptionRow option={option} value={value} onChange={onChange} />
           </SearchResult>
         )}
         ItemSeparatorComponent={Divider}

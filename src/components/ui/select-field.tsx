@@ -52,6 +52,26 @@ export interface SelectOption<Value> {
   detail?: string;
 }
 
+interface OptionRowProps<Value> {
+  option: SelectOption<Value>;
+  /** The selected value. */
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function OptionRow<Value>({ option, value, onChange }: OptionRowProps<Value>) {
+  return (
+    <RadioRow
+      title={option.label}
+      titleNote={option.labelNote}
+      subtitle={option.description}
+      value={option.detail}
+      isSelected={option.value === value}
+      onSelect={() => onChange(option.value)}
+    />
+  );
+}
+
 interface OptionListProps<Value> {
   options: readonly SelectOption<Value>[];
   value: Value | undefined;
@@ -67,15 +87,7 @@ export function OptionList<Value>({
   return (
     <ListGroup variant={variant}>
       {options.map((option) => (
-        <RadioRow
-          key={String(option.value)}
-          title={option.label}
-          titleNote={option.labelNote}
-          subtitle={option.description}
-          value={option.detail}
-          isSelected={option.value === value}
-          onSelect={() => onChange(option.value)}
-        />
+        <OptionRow key={String(option.value)} option={option} value={value} onChange={onChange} />
       ))}
     </ListGroup>
   );

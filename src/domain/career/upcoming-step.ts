@@ -5,7 +5,7 @@ import type { Profile } from '../profile/profile';
 import { MAXIMUM_STEP } from '../tables/pay-table-schema';
 import { getFederalRules, getPayTable } from '../tables/selectors';
 import type { Tables } from '../tables/tables-schema';
-import { getNextStepIncrease, type StepIncrease } from './step-increase';
+import { applyStepIncreases, getNextStepIncrease, type StepIncrease } from './step-increase';
 
 export interface ScheduledStep extends StepIncrease {
   status: 'scheduled';
@@ -47,7 +47,13 @@ export function confirmStepIncrease(tables: Tables, profile: Profile, increase: 
 
 /** `profile` with every step increase that has taken effect by `today`, whether or not the user has confirmed it. */
 export function applyDueStepIncreases(tables: Tables, profile: Profile, today: CivilDate): Profile {
-  const step = getUpcomingStep(tables, profile, today);
-  if (step.status !== 'scheduled' || step.effectiveDate > today) return profile;
-  return applyDueStepIncreases(tables, confirmStepIncrease(tables, profile, step), today);
+  if (!profile.lastStepIncreaseDate) return profile;
+  const { position, stepDate } = applyStepIncreases(
+    { payTable: getPayTable(tables, today), rules: getFederalRules(tables, getYear(today)) },
+    profile.position,
+    profile.lastStepIncreaseDate,
+    today,
+  );
+  if (position === profile.position) return profile;
+  return { ...profile, position, previousPosition: profile.position, lastStepIncreaseDate: stepDate };
 }
