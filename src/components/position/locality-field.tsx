@@ -21,15 +21,13 @@ interface LocalityFieldProps {
 function LocalitySheetContent({ payTable, position, onSelect }: LocalityFieldProps) {
   const [query, setQuery] = useState('');
   return (
-    <SheetScrollView>
-      <LocalitySearch
-        payTable={payTable}
-        query={query}
-        onChangeQuery={setQuery}
-        selectedPosition={position}
-        onSelect={onSelect}
-      />
-    </SheetScrollView>
+    <LocalitySearch
+      payTable={payTable}
+      query={query}
+      onChangeQuery={setQuery}
+      selectedPosition={position}
+      onSelect={onSelect}
+    />
   );
 }
 
@@ -50,14 +48,16 @@ export function LocalityField({ payTable, position, onSelect, style }: LocalityF
         subtitle="Locality pay follows where you work."
         isFullHeight
       >
-        <LocalitySheetContent
-          payTable={payTable}
-          position={position}
-          onSelect={(workplace) => {
-            setIsOpen(false);
-            onSelect(workplace);
-          }}
-        />
+        <SheetScrollView>
+          <LocalitySheetContent
+            payTable={payTable}
+            position={position}
+            onSelect={(workplace) => {
+              setIsOpen(false);
+              onSelect(workplace);
+            }}
+          />
+        </SheetScrollView>
       </Sheet>
     </>
   );

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { Children, useContext, useDeferredValue, useState, type ReactNode } from 'react';
+import { Children, createContext, useContext, useDeferredValue, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   useWindowDimensions,
@@ -46,10 +46,38 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-function Sections({ children }: { children: ReactNode }) {
+/** Carries a screen's children past its scroll view, which is slow to render and does not depend on them. */
+const SectionsContext = createContext<ReactNode>(null);
+
+function Sections() {
+  const sections = useContext(SectionsContext);
   const sectionCount = useDeferredValue(Infinity, FIRST_SECTION_COUNT);
   // The index also counts absent sections, so one that appears cannot unmount a later one.
-  return Children.map(children, (section, index) => index < sectionCount && section);
+  return Children.map(sections, (section, index) => index < sectionCount && section);
+}
+
+interface ScrollAreaProps {
+  footerHeight: number;
+  bottomInset: number;
+  onScroll?: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+}
+
+function ScrollArea({ footerHeight, bottomInset, onScroll }: ScrollAreaProps) {
+  const styles = useStyles();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + 2 * spacing.xl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      onScroll={onScroll}
+      scrollEventThrottle={32}
+      tabIndex={0}
+    >
+      <View style={[styles.column, styles.content, { paddingBottom: spacing.xl + bottomInset }]}>
+        <Sections />
+      </View>
+    </KeyboardAwareScrollView>
+  );
 }
 
 export function Screen({
@@ -92,25 +120,14 @@ export function Screen({
       </View>
       <View style={styles.body}>
         {isScrollable ? (
-          <KeyboardAwareScrollView
-            key={scrollKey}
-            bottomOffset={footerHeight + 2 * spacing.xl}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="interactive"
-            onScroll={summary && handleScroll}
-            scrollEventThrottle={32}
-            tabIndex={0}
-          >
-            <View
-              style={[
-                styles.column,
-                styles.content,
-                { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
-              ]}
-            >
-              <Sections>{children}</Sections>
-            </View>
-          </KeyboardAwareScrollView>
+          <SectionsContext value={children}>
+            <ScrollArea
+              key={scrollKey}
+              footerHeight={footerHeight}
+              bottomInset={footer ? 0 : bottomInset}
+              onScroll={summary && handleScroll}
+            />
+          </SectionsContext>
         ) : (
           <View style={[styles.column, styles.content, styles.body]}>{children}</View>
         )}

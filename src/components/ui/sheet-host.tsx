@@ -1,30 +1,48 @@
-import { PortalProvider } from '@gorhom/portal';
-import { useEffect, useId, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-const useOpenSheetIds = create<readonly string[]>(() => []);
+import { useServices } from '@/services/services';
 
-/** Registers an open sheet, and returns whether it is above every other open sheet. */
-export function useIsTopSheet(isOpen: boolean): boolean {
-  const sheetId = useId();
+import { createSheetStack, SheetStackContext, useSheetStack } from './sheet-stack';
+import { SheetSurface } from './sheet-surface';
+
+/** The id of the next sheet, once the app has been idle with no sheet on screen. */
+function usePreloadedSheetId(): number | undefined {
+  const { idleScheduler } = useServices();
+  const nextId = useStore(useSheetStack().store, ({ sheets, nextId }) =>
+    sheets.length === 0 ? nextId : undefined,
+  );
+  const [preloadedId, setPreloadedId] = useState<number>();
   useEffect(() => {
-    if (!isOpen) return;
-    useOpenSheetIds.setState((ids) => [...ids, sheetId], true);
-    return () => useOpenSheetIds.setState((ids) => ids.filter((id) => id !== sheetId), true);
-  }, [isOpen, sheetId]);
-  return useOpenSheetIds((ids) => ids.at(-1) === sheetId);
+    if (nextId !== undefined) return idleScheduler.scheduleTask(() => setPreloadedId(nextId));
+  }, [idleScheduler, nextId]);
+  return useDeferredValue(preloadedId) === nextId ? nextId : undefined;
+}
+
+/** A surface is slow to mount, so the next sheet's mounts ahead of time, empty and hidden. */
+function SheetSurfaces() {
+  const sheetIds = useStore(
+    useSheetStack().store,
+    useShallow(({ sheets }) => sheets.map(({ id }) => id)),
+  );
+  const preloadedId = usePreloadedSheetId();
+  const surfaceIds = preloadedId === undefined ? sheetIds : [preloadedId];
+  return surfaceIds.map((id) => <SheetSurface key={id} id={id} />);
 }
 
 /** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const hasOpenSheet = useOpenSheetIds((ids) => ids.length > 0);
+  const [stack] = useState(createSheetStack);
+  const hasOpenSheet = useStore(stack.store, ({ sheets }) => sheets.some((sheet) => sheet.isOpen));
   return (
-    <PortalProvider>
+    <SheetStackContext value={stack}>
       <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.content}>
         {children}
       </View>
-    </PortalProvider>
+      <SheetSurfaces />
+    </SheetStackContext>
   );
 }
 

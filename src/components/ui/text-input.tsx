@@ -42,7 +42,7 @@ export function TextInput({
   const boxRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 
-  // A sheet's portal delivers `value` one render late; echoing the typed text keeps the cursor in place.
+  // A sheet's host delivers `value` one render late; echoing the typed text keeps the cursor in place.
   const [echo, setEcho] = useState<{ text: string; replacedValue: string }>();
   if (echo && echo.replacedValue !== value) setEcho(undefined);
 

@@ -1,0 +1,77 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called for the close button, a swipe down, a backdrop tap, Android's back button, and leaving the screen. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Full height, for a search: the caller supplies the scrollable (`BottomSheetFlatList` or `SheetScrollView`). */
+  isFullHeight?: boolean;
+  /** False leaves vertical drags to the content, such as a native wheel. The handle still drags the sheet. */
+  isContentDraggable?: boolean;
+  children: ReactNode;
+}
+
+interface StackedSheet extends SheetProps {
+  id: number;
+}
+
+interface SheetStackState {
+  /** From bottom to top. A closed sheet keeps its last props until its exit animation ends. */
+  sheets: readonly StackedSheet[];
+  nextId: number;
+}
+
+export function createSheetStack() {
+  const store = createStore<SheetStackState>(() => ({ sheets: [], nextId: 0 }));
+  const findSheet = (id: number) => store.getState().sheets.find((sheet) => sheet.id === id);
+  return {
+    store,
+    /** Returns the new sheet's id. */
+    addSheet(props: SheetProps): number {
+      const { sheets, nextId: id } = store.getState();
+      store.setState({ sheets: [...sheets, { ...props, id }], nextId: id + 1 });
+      return id;
+    },
+    replaceSheet(id: number, props: SheetProps): void {
+      const sheets = store.getState().sheets.map((sheet) => (sheet.id === id ? { ...props, id } : sheet));
+      store.setState({ sheets });
+    },
+    closeSheet(id: number): void {
+      const sheets = store
+        .getState()
+        .sheets.map((sheet) => (sheet.id === id ? { ...sheet, isOpen: false } : sheet));
+      store.setState({ sheets });
+    },
+    removeSheet(id: number): void {
+      store.setState({ sheets: store.getState().sheets.filter((sheet) => sheet.id !== id) });
+    },
+    /** Calls the `onClose` of an open sheet. */
+    requestClose(id: number): void {
+      const sheet = findSheet(id);
+      if (sheet?.isOpen) sheet.onClose();
+    },
+  };
+}
+
+export const SheetStackContext = createContext<ReturnType<typeof createSheetStack> | undefined>(undefined);
+
+export function useSheetStack() {
+  const stack = useContext(SheetStackContext);
+  if (!stack) throw new Error('useSheetStack requires a SheetHost ancestor');
+  return stack;
+}
+
+/** Subscribes to one prop, so that a change of another renders nothing. Undefined while no sheet has this `id`. */
+export function useSheetProp<Name extends keyof SheetProps>(
+  id: number,
+  name: Name,
+): SheetProps[Name] | undefined {
+  return useStore(useSheetStack().store, ({ sheets }) => sheets.find((sheet) => sheet.id === id)?.[name]);
+}
+
+export function useIsTopSheet(id: number): boolean {
+  return useStore(useSheetStack().store, ({ sheets }) => sheets.findLast((sheet) => sheet.isOpen)?.id === id);
+}
