@@ -1,9 +1,11 @@
+import memoizeOne from 'memoize-one';
 import { useMemo, useState } from 'react';
 
 import { applyDueStepIncreases } from '@/domain/career/upcoming-step';
 import type { PayInputs } from '@/domain/paycheck/paycheck';
 import { DEFAULT_DEDUCTIONS, deductionsSchema, type Deductions } from '@/domain/profile/deductions';
 import { profileSchema, type Profile } from '@/domain/profile/profile';
+import type { Tables } from '@/domain/tables/tables-schema';
 
 import { useToday } from './clock';
 import { createStoredRecord } from './persistence/stored-record';
@@ -46,12 +48,18 @@ export function useDeductions(): Deductions {
   return deductionsRecord.useValue();
 }
 
+const getPayInputs = memoizeOne((tables: Tables, profile: Profile, deductions: Deductions): PayInputs => ({
+  tables,
+  profile,
+  deductions,
+}));
+
 /** The paycheck engine's inputs, as one object whose identity changes only with its members. */
 export function usePayInputs(): PayInputs {
   const tables = useTables();
   const profile = useProfile();
   const deductions = useDeductions();
-  return useMemo(() => ({ tables, profile, deductions }), [tables, profile, deductions]);
+  return useMemo(() => getPayInputs(tables, profile, deductions), [tables, profile, deductions]);
 }
 
 /** The inputs at the step that is paid today, for results that hold one position steady. */

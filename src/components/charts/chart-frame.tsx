@@ -99,8 +99,7 @@ function Drawing({
   );
 }
 
-/** Draws the axes, and selects an item by tap, horizontal drag or a screen reader's adjust gesture. */
-export function ChartFrame(props: ChartFrameProps) {
+function SelectableChart(props: ChartFrameProps) {
   const { selectedIndex, itemCount, minimumValue, maximumValue } = props;
   const [width, setWidth] = useState(0);
 
@@ -158,5 +157,14 @@ export function ChartFrame(props: ChartFrameProps) {
         <Deferred>{plotWidth > 0 && <Drawing {...props} plot={plot} width={width} />}</Deferred>
       </View>
     </GestureDetector>
+  );
+}
+
+/** Draws the axes, and selects an item by tap, horizontal drag or a screen reader's adjust gesture. */
+export function ChartFrame(props: ChartFrameProps) {
+  return (
+    <Deferred>
+      <SelectableChart {...props} />
+    </Deferred>
   );
 }

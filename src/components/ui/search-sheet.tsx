@@ -1,10 +1,10 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
+import { createContext, Fragment, useContext, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
 
-import { SearchResult } from './deferred';
+import { Deferred, ROWS_ABOVE_KEYBOARD } from './deferred';
 import { EmptyState } from './empty-state';
 import { Divider } from './layout';
 import { OptionRow, type SelectOption } from './select-field';
@@ -22,6 +22,13 @@ interface SearchListProps<Value> {
   emptyMessage: string;
 }
 
+/** Carries the rows above the keyboard past the deferred list, so that a keystroke renders only those. */
+const FirstRowsContext = createContext<ReactNode>(null);
+
+function FirstRows() {
+  return useContext(FirstRowsContext);
+}
+
 function SearchList<Value>({
   placeholder,
   searchOptions,
@@ -31,6 +38,22 @@ function SearchList<Value>({
 }: SearchListProps<Value>) {
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
+  const options = searchOptions(query);
+
+  const renderRow = (option: SelectOption<Value>, index: number) => (
+    // Index keys let a keystroke update the rows instead of replacing them.
+    <Fragment key={index}>
+      {index > 0 && <Divider />}
+      <OptionRow option={option} value={value} onChange={onChange} />
+    </Fragment>
+  );
+  const firstRows =
+    options.length > 0 ? (
+      options.slice(0, ROWS_ABOVE_KEYBOARD).map(renderRow)
+    ) : (
+      <EmptyState icon="search-outline" title="No match" message={emptyMessage} />
+    );
+
   return (
     <>
       <SearchField
@@ -39,22 +62,20 @@ function SearchList<Value>({
         value={query}
         onChangeText={setQuery}
       />
-      <BottomSheetFlatList<SelectOption<Value>>
-        data={searchOptions(query)}
-        // Index keys let a keystroke update the rows instead of replacing them.
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({ item: option, index }) => (
-          <SearchResult index={index}>
-            <OptionRow option={option} value={value} onChange={onChange} />
-          </SearchResult>
-        )}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<EmptyState icon="search-outline" title="No match" message={emptyMessage} />}
-        initialNumToRender={12}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-      />
+      <FirstRowsContext value={firstRows}>
+        <Deferred>
+          <BottomSheetFlatList<SelectOption<Value>>
+            ListHeaderComponent={FirstRows}
+            data={options.slice(ROWS_ABOVE_KEYBOARD)}
+            keyExtractor={(_, index) => String(index)}
+            renderItem={({ item, index }) => renderRow(item, ROWS_ABOVE_KEYBOARD + index)}
+            initialNumToRender={6}
+            windowSize={3}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+          />
+        </Deferred>
+      </FirstRowsContext>
     </>
   );
 }

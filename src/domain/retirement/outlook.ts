@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import { estimateSalaryHistory, projectSalaryPath } from '../career/career-pay';
 import type { Career } from '../career/projection';
 import type { SalaryPath } from '../career/salary-path';
@@ -39,6 +41,18 @@ export function resolveSeparationDate(
   return date && !checkSeparationDate(date, facts, today) ? date : getLaterDate(defaultDate, today);
 }
 
+/** The slow part of an outlook, which no retirement setting changes. */
+const getPayOutlook = memoizeOne((inputs: PayInputs, career: Career, birthDate: CivilDate) => {
+  const nextPayday = getNextPayday(career.today, inputs.profile.payrollProvider);
+  return {
+    salaryPath: [
+      ...estimateSalaryHistory(career, inputs.tables.raiseHistory),
+      ...projectSalaryPath(career, addYears(birthDate, MAXIMUM_WORKING_AGE)),
+    ],
+    yearToDateTsp: calculatePaycheckInYear(inputs, nextPayday).tsp.yearToDateContributions,
+  };
+});
+
 /** Undefined until the profile has a possible birth date and service date. */
 export function createRetirementOutlook(
   inputs: PayInputs,
@@ -60,22 +74,17 @@ export function createRetirementOutlook(
 
   const facts = { birthDate, serviceDate, isSpecialCategory, militaryYears: settings.militaryYears };
   const fullEligibility = getFullEligibility(facts, rules);
-  const nextPaycheck = calculatePaycheckInYear(inputs, getNextPayday(today, inputs.profile.payrollProvider));
   const isMarried = inputs.deductions.w4.filingStatus === 'married_joint';
   return {
     inputs,
     career,
     settings,
     facts,
-    salaryPath: [
-      ...estimateSalaryHistory(career, inputs.tables.raiseHistory),
-      ...projectSalaryPath(career, addYears(birthDate, MAXIMUM_WORKING_AGE)),
-    ],
+    ...getPayOutlook(inputs, career, birthDate),
     fullEligibility,
     retirementDate: resolveSeparationDate(settings.retirementDate, fullEligibility.date, facts, today),
     sickLeaveHours: settings.sickLeaveHours ?? Math.max(0, trackedSickLeaveHours),
     survivorElection: settings.survivorElection ?? (isMarried ? 'full' : 'none'),
-    yearToDateTsp: nextPaycheck.tsp.yearToDateContributions,
   };
 }
 

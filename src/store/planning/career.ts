@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { useMemo } from 'react';
 
 import {
@@ -23,10 +24,12 @@ export function updateCareerSettings(changes: Partial<CareerSettings>): void {
   careerRecord.updateValue((settings) => ({ ...settings, ...changes }));
 }
 
+const getCareer = memoizeOne(projectCareer);
+
 export function useCareer(): Career {
   const tables = useTables();
   const profile = useProfile();
   const settings = careerRecord.useValue();
   const today = useToday();
-  return useMemo(() => projectCareer(tables, profile, settings, today), [tables, profile, settings, today]);
+  return useMemo(() => getCareer(tables, profile, settings, today), [tables, profile, settings, today]);
 }

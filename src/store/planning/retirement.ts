@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { useMemo } from 'react';
 
 import { estimateLeaveCashOut } from '@/domain/retirement/leave-cash-out';
@@ -29,6 +30,8 @@ export function updateRetirementSettings(changes: Partial<RetirementSettings>): 
   retirementRecord.updateValue((settings) => ({ ...settings, ...changes }));
 }
 
+const getOutlook = memoizeOne(createRetirementOutlook);
+
 /** Undefined until the profile has a possible birth date and service date. */
 export function useRetirementOutlook(): RetirementOutlook | undefined {
   const inputs = usePayInputs();
@@ -36,7 +39,7 @@ export function useRetirementOutlook(): RetirementOutlook | undefined {
   const settings = retirementRecord.useValue();
   const sickLeaveHours = useLeaveBalances().sickHours ?? 0;
   return useMemo(
-    () => createRetirementOutlook(inputs, career, settings, sickLeaveHours),
+    () => getOutlook(inputs, career, settings, sickLeaveHours),
     [inputs, career, settings, sickLeaveHours],
   );
 }

@@ -1,7 +1,10 @@
+import memoizeOne from 'memoize-one';
 import { useMemo } from 'react';
 
+import type { DayMark } from '@/domain/schedule/day-mark';
 import { isInaugurationDayCounty } from '@/domain/schedule/in-lieu-holidays';
-import { DEFAULT_SCHEDULE } from '@/domain/schedule/schedule';
+import { DEFAULT_SCHEDULE, type Schedule } from '@/domain/schedule/schedule';
+import type { Wheel } from '@/domain/schedule/wheel';
 import { createWorkCalendar, type WorkCalendar } from '@/domain/schedule/work-calendar';
 
 import { useIsPremium } from '../entitlement';
@@ -9,6 +12,15 @@ import { useProfile } from '../profile';
 import { marksRecord, scheduleRecord, wheelsRecord } from './schedule';
 
 const FREE_INPUT = { schedule: DEFAULT_SCHEDULE, wheels: [], marks: [] };
+
+const getSavedCalendar = memoizeOne(
+  (
+    schedule: Schedule,
+    wheels: readonly Wheel[],
+    marks: readonly DayMark[],
+    observesInaugurationDay: boolean,
+  ) => createWorkCalendar({ schedule, wheels, marks, observesInaugurationDay }),
+);
 
 function useCalendar(includesSavedData: boolean): WorkCalendar {
   const schedule = scheduleRecord.useValue();
@@ -19,10 +31,9 @@ function useCalendar(includesSavedData: boolean): WorkCalendar {
   );
   return useMemo(
     () =>
-      createWorkCalendar({
-        ...(includesSavedData ? { schedule, wheels, marks } : FREE_INPUT),
-        observesInaugurationDay,
-      }),
+      includesSavedData
+        ? getSavedCalendar(schedule, wheels, marks, observesInaugurationDay)
+        : createWorkCalendar({ ...FREE_INPUT, observesInaugurationDay }),
     [includesSavedData, schedule, wheels, marks, observesInaugurationDay],
   );
 }

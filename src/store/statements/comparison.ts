@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { useMemo } from 'react';
 
 import type { CivilDate } from '@/domain/dates/civil-date';
@@ -13,6 +14,9 @@ import { useSavedWorkCalendar } from '../schedule/work-calendar';
 import { useTables } from '../tables/active-tables';
 import { useLatestStatement } from './statements';
 
+const getScheduledHours = memoizeOne(getPremiumHours);
+const getComparison = memoizeOne(compareStatement);
+
 /** The work schedule's premium hours in the pay period that ends on `periodEnd`. */
 export function useScheduledHours(periodEnd: CivilDate | undefined): ExtraHours {
   const tables = useTables();
@@ -20,7 +24,7 @@ export function useScheduledHours(periodEnd: CivilDate | undefined): ExtraHours 
   return useMemo(() => {
     if (periodEnd === undefined) return NO_EXTRA_HOURS;
     const { leaveYear, startDate } = getPayPeriod(periodEnd);
-    return getPremiumHours(calendar, getFederalRules(tables, leaveYear).pay, startDate);
+    return getScheduledHours(calendar, getFederalRules(tables, leaveYear).pay, startDate);
   }, [tables, calendar, periodEnd]);
 }
 
@@ -28,7 +32,7 @@ export function useStatementComparison(statement: Statement | undefined): Statem
   const inputs = usePayInputs();
   const scheduledHours = useScheduledHours(statement?.periodEnd);
   return useMemo(
-    () => statement && compareStatement(inputs, statement, scheduledHours),
+    () => statement && getComparison(inputs, statement, scheduledHours),
     [inputs, statement, scheduledHours],
   );
 }

@@ -19,10 +19,11 @@ export function useCalculation() {
   const today = useToday();
   const inputs = usePayInputs();
   const trial = useTrialStore();
+  const { position, taxLocation } = inputs.profile;
+  const job: Job = useMemo(() => trial.job ?? { position, taxLocation }, [trial.job, position, taxLocation]);
 
   return useMemo(() => {
     const { tables, profile } = inputs;
-    const job: Job = trial.job ?? { position: profile.position, taxLocation: profile.taxLocation };
     const isProfileJob = !trial.job || getJobKey(trial.job) === getJobKey(profile);
     const nextPayYear = getYear(getNextPayday(today, profile.payrollProvider).payDate);
     const { payDate, period } = trial.periodStartDate
@@ -43,5 +44,5 @@ export function useCalculation() {
       payYear,
       selectableYears: [...new Set([...tableYears, nextPayYear, payYear.year])].sort(),
     };
-  }, [inputs, today, trial]);
+  }, [inputs, today, trial, job]);
 }

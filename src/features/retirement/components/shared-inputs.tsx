@@ -39,12 +39,12 @@ interface SeparationDateFieldProps {
 
 export function SeparationDateField({ label, value, onChange, facts, shortcuts }: SeparationDateFieldProps) {
   const today = useToday();
-  // A shortcut remounts the field, which discards invalid text also when the date does not change.
-  const [shortcutCount, setShortcutCount] = useState(0);
+  // A shortcut that does not change the date remounts the field, to discard invalid text.
+  const [resetCount, setResetCount] = useState(0);
   return (
     <>
       <DateField
-        key={shortcutCount}
+        key={resetCount}
         label={label}
         value={value}
         onChange={onChange}
@@ -63,7 +63,7 @@ export function SeparationDateField({ label, value, onChange, facts, shortcuts }
               label={shortcut.label}
               isSelected={shortcut.date === value}
               onPress={() => {
-                setShortcutCount(shortcutCount + 1);
+                if (shortcut.date === value) setResetCount(resetCount + 1);
                 onChange(shortcut.isDefault ? undefined : shortcut.date);
               }}
             />

@@ -16,7 +16,7 @@ import {
   type Arithmetic,
 } from '@/components/paycheck/explanation';
 import { ArithmeticDisclosure, Assumptions, ToolHero } from '@/components/tools';
-import { ListGroup, ListRow, Screen, SectionHeader } from '@/components/ui';
+import { Deferred, ListGroup, ListRow, Screen, SectionHeader } from '@/components/ui';
 import { getYear } from '@/domain/dates/civil-date';
 import type { Annuity } from '@/domain/retirement/annuity';
 import { getDateAtAge, getMinimumRetirementAge } from '@/domain/retirement/eligibility';
@@ -126,25 +126,27 @@ function AnnuityTool({ outlook }: { outlook: RetirementOutlook }) {
         />
       )}
       <AnnuityInputs outlook={outlook} annuity={annuity} />
-      <SectionHeader title="Good to know" />
-      <AnnuityDetails outlook={outlook} annuity={annuity} />
-      {annuity && (
-        <ArithmeticDisclosure
-          rows={listAnnuityRows(annuity, outlook)}
-          source="5 U.S.C. 8412, 8415, 8419 and 8421"
+      <Deferred>
+        <SectionHeader title="Good to know" />
+        <AnnuityDetails outlook={outlook} annuity={annuity} />
+        {annuity && (
+          <ArithmeticDisclosure
+            rows={listAnnuityRows(annuity, outlook)}
+            source="5 U.S.C. 8412, 8415, 8419 and 8421"
+          />
+        )}
+        <Assumptions
+          items={[
+            'You work full time under the Federal Employees Retirement System (FERS), without a break in service.',
+            settings.high3 ? 'The high-3 is the one you typed.' : describeCareerPath(career),
+            facts.isSpecialCategory &&
+              'All your service is in a special category position. Mandatory retirement comes at 57, or 56 for controllers.',
+            annuity?.supplement &&
+              'OPM bases the supplement on federal pay only, so it’s often lower. Wages after you retire can reduce it.',
+            'Taxes and health insurance still come out of the annuity. Only OPM can give you the official amount.',
+          ]}
         />
-      )}
-      <Assumptions
-        items={[
-          'You work full time under the Federal Employees Retirement System (FERS), without a break in service.',
-          settings.high3 ? 'The high-3 is the one you typed.' : describeCareerPath(career),
-          facts.isSpecialCategory &&
-            'All your service is in a special category position. Mandatory retirement comes at 57, or 56 for controllers.',
-          annuity?.supplement &&
-            'OPM bases the supplement on federal pay only, so it’s often lower. Wages after you retire can reduce it.',
-          'Taxes and health insurance still come out of the annuity. Only OPM can give you the official amount.',
-        ]}
-      />
+      </Deferred>
     </Screen>
   );
 }

@@ -114,18 +114,19 @@ export function WheelComparisonScreen() {
           wheels={wheels}
           onPressWheel={({ id }) => navigation.navigate('WheelEditor', { wheelId: id })}
         >
-          {/* Both views stay mounted, so a switch is immediate and the days keep their scroll position. */}
+          {/* Both views stay laid out, so a switch is immediate and the days keep their scroll position. */}
           <Column fill gap={0}>
-            <Column fill gap={0} aria-hidden={view !== 'days'}>
+            <Column fill gap={0} aria-hidden={view !== 'days'} style={{ backgroundColor: colors.card }}>
               <ComparisonDays startDate={today} wheels={wheels} patterns={patterns} />
               {showsKeyTotals && <ComparisonTotals isCompact wheels={wheels} summaries={summaries} />}
             </Column>
             <ScrollView
               nestedScrollEnabled
-              tabIndex={0}
+              aria-hidden={view !== 'totals'}
+              tabIndex={view === 'totals' ? 0 : -1}
               style={[
                 StyleSheet.absoluteFill,
-                { backgroundColor: colors.card, display: view === 'totals' ? 'flex' : 'none' },
+                { backgroundColor: colors.card, zIndex: view === 'totals' ? 1 : -1 },
               ]}
             >
               <ComparisonTotals isCompact={false} wheels={wheels} summaries={summaries} />
