@@ -44,6 +44,11 @@ const iteratorHelperCall = {
     'CallExpression[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!="Object"][callee.property.name=/^(map|filter|reduce|some|every|find|flatMap|forEach|take|drop|toArray)$/]',
   message: 'Hermes does not implement iterator helpers; spread the iterator into an array first.',
 };
+const textOutsideTextElement = {
+  selector:
+    ':matches(JSXElement:not([openingElement.name.name=/Text$|^Footnote$/]), JSXFragment) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'React Native renders a string only inside Text; the browser preview and Jest accept it anywhere.',
+};
 
 const restrictedImportPaths = [
   { name: 'date-fns', message: 'Import date-fns/<function>; the index evaluates every function at launch.' },
@@ -76,7 +81,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'no-restricted-imports': ['error', { paths: restrictedImportPaths }],
       'no-restricted-properties': ['error', ...restrictedProperties],
-      'no-restricted-syntax': ['error', iteratorHelperCall],
+      'no-restricted-syntax': ['error', iteratorHelperCall, textOutsideTextElement],
       'no-restricted-globals': [
         'error',
         { name: 'crypto', message: missingOnHermes },

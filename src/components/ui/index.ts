@@ -20,7 +20,7 @@ export { Screen } from './screen';
 export { SearchSheet } from './search-sheet';
 export { SegmentedControl } from './segmented-control';
 export { OptionList, SelectButton, SelectField, type SelectOption } from './select-field';
-export { Sheet } from './sheet';
+export { IsScreenLockedContext, Sheet } from './sheet';
 export { SheetScrollView } from './sheet-scroll-view';
 export { StatRow } from './stat-row';
 export { StepperRow } from './stepper';

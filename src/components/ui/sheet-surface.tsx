@@ -121,6 +121,8 @@ function SheetPanel({ id }: { id: number }) {
 
   return (
     <BottomSheet
+      // Its worklets keep the first value of these options, so other values need a new instance.
+      key={`${isFullHeight}:${isContentDraggable}`}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}

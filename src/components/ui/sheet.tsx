@@ -1,8 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { useSheetStack, type SheetProps } from './sheet-stack';
+
+/** True inside a screen that takes no input. Its sheets stay hidden, because they would be above whatever locks it. */
+export const IsScreenLockedContext = createContext(false);
 
 /** Keeps `props` in the sheet stack while it is mounted. */
 function OpenSheet(props: SheetProps) {
@@ -46,5 +49,6 @@ function OpenSheet(props: SheetProps) {
  * screen provides, such as a form's, does not reach it: pass props.
  */
 export function Sheet(props: SheetProps) {
-  return props.isOpen && <OpenSheet {...props} />;
+  const isScreenLocked = useContext(IsScreenLockedContext);
+  return props.isOpen && !isScreenLocked && <OpenSheet {...props} />;
 }

@@ -24,6 +24,17 @@ describe('annuity', () => {
     expect(screen.getByText(/before you were hired/)).toBeVisible();
   });
 
+  test.each(['At 60', 'At 62'])(
+    'the shortcut %s replaces invalid text after At 60 was chosen',
+    async (label) => {
+      await openTool('Annuity');
+      await press('At 60');
+      await enterText('Retirement date', '1/1/2010');
+      await press(label);
+      expect(screen.queryByText(/before you were hired/)).toBeNull();
+    },
+  );
+
   test('leaving before vesting names the date that would qualify', async () => {
     await openTool('Annuity', { sample: 'shiftWorker' });
     await enterText('Birth date', '6/15/95');

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, Card, EmptyState } from '@/components/ui';
+import { Button, Card, EmptyState, IsScreenLockedContext } from '@/components/ui';
 import { usePremiumStatus } from '@/store/entitlement';
 import { createStyles, spacing } from '@/theme';
 
@@ -24,7 +24,7 @@ export function PremiumGate({ isTab, children }: { isTab: boolean; children: Rea
         collapsable={false}
         style={[styles.gate, hasLapsed && styles.inertContent]}
       >
-        {children}
+        <IsScreenLockedContext value={hasLapsed}>{children}</IsScreenLockedContext>
       </View>
       {hasLapsed && (
         <ScrollView style={StyleSheet.absoluteFill} contentContainerStyle={styles.overlay}>
