@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View, type Text as NativeText } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/services/services';
@@ -18,6 +18,8 @@ import { useIsTopSheet, useSheetProp, useSheetStack } from './sheet-stack';
 import { Text } from './text';
 
 const EXIT_MILLISECONDS = 160;
+/** The default spring on iOS settles about 0.5 s after it looks still, and blocks the screen until then. */
+const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
 const FULL_HEIGHT = ['100%'];
 
 function Backdrop(backdropProps: BottomSheetBackdropProps) {
@@ -27,6 +29,8 @@ function Backdrop(backdropProps: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
+      // Only the initial state: the backdrop takes touches from the moment its sheet slides in.
+      enableTouchThrough
       accessible={false}
     />
   );
@@ -126,6 +130,7 @@ function SheetPanel({ id }: { id: number }) {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      animationConfigs={SLIDE_ANIMATION}
       enablePanDownToClose
       enableContentPanningGesture={isContentDraggable}
       enableBlurKeyboardOnGesture
