@@ -1,7 +1,16 @@
 import { Fragment } from 'react';
 
 import type { Arithmetic } from '@/components/paycheck/explanation';
-import { Card, Column, Disclosure, Divider, Footnote, ListRow, SectionHeader } from '@/components/ui';
+import {
+  Card,
+  Column,
+  Deferred,
+  Disclosure,
+  Divider,
+  Footnote,
+  ListRow,
+  SectionHeader,
+} from '@/components/ui';
 import { spacing } from '@/theme';
 
 /** The arithmetic of a tool's answer, with its source. */
@@ -27,7 +36,7 @@ export function ArithmeticDisclosure({ rows, source }: Pick<Arithmetic, 'rows' |
 /** A falsy item is one that does not apply. */
 export function Assumptions({ items }: { items: readonly (string | false | undefined)[] }) {
   return (
-    <>
+    <Deferred>
       <SectionHeader title="What this assumes" />
       <Card style={{ gap: spacing.sm, paddingHorizontal: spacing.md }}>
         {items.map(
@@ -39,6 +48,6 @@ export function Assumptions({ items }: { items: readonly (string | false | undef
             ),
         )}
       </Card>
-    </>
+    </Deferred>
   );
 }

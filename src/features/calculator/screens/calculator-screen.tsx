@@ -77,7 +77,7 @@ export function CalculatorScreen() {
           />
         )}
       </PositionEditor>
-      {!isProfileJob && <TrialNotice job={job} />}
+      <Deferred>{!isProfileJob && <TrialNotice job={job} />}</Deferred>
       <PaycheckNotices job={job} paycheck={paycheck} onChangeTaxLocation={fillLocalTaxGap} />
       <Deferred>
         <PayBreakdown calculation={calculation} period={period} onExplain={setExplanation} />

@@ -135,18 +135,18 @@ function AnnuityTool({ outlook }: { outlook: RetirementOutlook }) {
             source="5 U.S.C. 8412, 8415, 8419 and 8421"
           />
         )}
-        <Assumptions
-          items={[
-            'You work full time under the Federal Employees Retirement System (FERS), without a break in service.',
-            settings.high3 ? 'The high-3 is the one you typed.' : describeCareerPath(career),
-            facts.isSpecialCategory &&
-              'All your service is in a special category position. Mandatory retirement comes at 57, or 56 for controllers.',
-            annuity?.supplement &&
-              'OPM bases the supplement on federal pay only, so it’s often lower. Wages after you retire can reduce it.',
-            'Taxes and health insurance still come out of the annuity. Only OPM can give you the official amount.',
-          ]}
-        />
       </Deferred>
+      <Assumptions
+        items={[
+          'You work full time under the Federal Employees Retirement System (FERS), without a break in service.',
+          settings.high3 ? 'The high-3 is the one you typed.' : describeCareerPath(career),
+          facts.isSpecialCategory &&
+            'All your service is in a special category position. Mandatory retirement comes at 57, or 56 for controllers.',
+          annuity?.supplement &&
+            'OPM bases the supplement on federal pay only, so it’s often lower. Wages after you retire can reduce it.',
+          'Taxes and health insurance still come out of the annuity. Only OPM can give you the official amount.',
+        ]}
+      />
     </Screen>
   );
 }
