@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatCount, formatWeekdayDate } from '@/components/format';
@@ -120,17 +120,17 @@ export function WheelComparisonScreen() {
               <ComparisonDays startDate={today} wheels={wheels} patterns={patterns} />
               {showsKeyTotals && <ComparisonTotals isCompact wheels={wheels} summaries={summaries} />}
             </Column>
-            <ScrollView
-              nestedScrollEnabled
+            <View
               aria-hidden={view !== 'totals'}
-              tabIndex={view === 'totals' ? 0 : -1}
               style={[
                 StyleSheet.absoluteFill,
                 { backgroundColor: colors.card, zIndex: view === 'totals' ? 1 : -1 },
               ]}
             >
-              <ComparisonTotals isCompact={false} wheels={wheels} summaries={summaries} />
-            </ScrollView>
+              <ScrollView nestedScrollEnabled tabIndex={view === 'totals' ? 0 : -1}>
+                <ComparisonTotals isCompact={false} wheels={wheels} summaries={summaries} />
+              </ScrollView>
+            </View>
           </Column>
         </WheelTable>
         <Row gap={0}>
