@@ -26,7 +26,7 @@ export function TabNavigator() {
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,
-        // Stops the inherited value of an inactive tab here, so that a switch does not restyle two whole screens.
+        // In the browser, keeps a screen's elements from inheriting the value that changes with each tab switch.
         sceneStyle: { pointerEvents: 'auto' },
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: {

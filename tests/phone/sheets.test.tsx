@@ -13,11 +13,18 @@ async function openPreloadedCareer() {
   return app;
 }
 
-test('a preloaded sheet takes no touches and is hidden from a screen reader', async () => {
+function getSurface() {
+  return screen.UNSAFE_getAllByProps({ role: 'dialog' }).at(-1);
+}
+
+test('a preloaded sheet takes no touches', async () => {
   await openPreloadedCareer();
-  const surface = screen.UNSAFE_getAllByProps({ role: 'dialog' }).at(-1);
-  expect(surface).toHaveStyle({ pointerEvents: 'none' });
-  expect(surface).toHaveProp('aria-hidden', true);
+  expect(getSurface()).toHaveStyle({ pointerEvents: 'none' });
+});
+
+test('a preloaded sheet is hidden from a screen reader', async () => {
+  await openPreloadedCareer();
+  expect(getSurface()).toHaveProp('aria-hidden', true);
 });
 
 test('a sheet opens in the preloaded surface', async () => {

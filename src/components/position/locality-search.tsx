@@ -1,17 +1,17 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { formatPercent } from '@/components/format';
 import {
   Button,
   Chip,
   ChipGroup,
+  Deferred,
   Icon,
   ListGroup,
   ListRow,
   Notice,
   ROWS_ABOVE_KEYBOARD,
   SearchField,
-  SearchResult,
   SectionHeader,
 } from '@/components/ui';
 import { getLocality } from '@/domain/pay/locality';
@@ -31,6 +31,11 @@ const EXAMPLE_QUERIES = [
   'Fairfax County',
   '92101',
 ];
+
+/** A row of search results. One that the keyboard covers is deferred. */
+function SearchResult({ index, children }: { index: number; children: ReactNode }) {
+  return index < ROWS_ABOVE_KEYBOARD ? children : <Deferred>{children}</Deferred>;
+}
 
 interface LocalitySearchProps {
   payTable: PayTable;

@@ -5,9 +5,5 @@ export function Deferred({ children }: { children: ReactNode }) {
   return useDeferredValue(children);
 }
 
+/** The number of search results that render at once; the keyboard covers the others, which are deferred. */
 export const ROWS_ABOVE_KEYBOARD = 6;
-
-/** A row of search results. One that the keyboard covers is deferred. */
-export function SearchResult({ index, children }: { index: number; children: ReactNode }) {
-  return index < ROWS_ABOVE_KEYBOARD ? children : <Deferred>{children}</Deferred>;
-}

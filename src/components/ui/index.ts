@@ -7,7 +7,7 @@ export { Card, CardHeader, Footnote, HeroCard, SectionHeader } from './card';
 export { Chip, ChipGroup } from './chip';
 export { ConfirmSheet } from './confirm-sheet';
 export { DateField } from './date-field';
-export { Deferred, ROWS_ABOVE_KEYBOARD, SearchResult } from './deferred';
+export { Deferred, ROWS_ABOVE_KEYBOARD } from './deferred';
 export { Disclosure } from './disclosure';
 export { EmptyState } from './empty-state';
 export { Dot, Icon, IconTile, type IconName } from './icon';

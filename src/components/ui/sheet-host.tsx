@@ -11,8 +11,8 @@ import { SheetSurface } from './sheet-surface';
 /** The id of the next sheet, once the app has been idle with no sheet on screen. */
 function usePreloadedSheetId(): number | undefined {
   const { idleScheduler } = useServices();
-  const nextId = useStore(useSheetStack().store, ({ sheets, nextId }) =>
-    sheets.length === 0 ? nextId : undefined,
+  const nextId = useStore(useSheetStack().store, (state) =>
+    state.sheets.length === 0 ? state.nextId : undefined,
   );
   const [preloadedId, setPreloadedId] = useState<number>();
   useEffect(() => {

@@ -24,9 +24,19 @@ interface SheetStackState {
   nextId: number;
 }
 
+function findSheet({ sheets }: SheetStackState, id: number): StackedSheet | undefined {
+  return sheets.find((sheet) => sheet.id === id);
+}
+
 export function createSheetStack() {
   const store = createStore<SheetStackState>(() => ({ sheets: [], nextId: 0 }));
-  const findSheet = (id: number) => store.getState().sheets.find((sheet) => sheet.id === id);
+
+  function updateSheet(id: number, getNextSheet: (sheet: StackedSheet) => StackedSheet): void {
+    store.setState(({ sheets }) => ({
+      sheets: sheets.map((sheet) => (sheet.id === id ? getNextSheet(sheet) : sheet)),
+    }));
+  }
+
   return {
     store,
     /** Returns the new sheet's id. */
@@ -36,21 +46,17 @@ export function createSheetStack() {
       return id;
     },
     replaceSheet(id: number, props: SheetProps): void {
-      const sheets = store.getState().sheets.map((sheet) => (sheet.id === id ? { ...props, id } : sheet));
-      store.setState({ sheets });
+      updateSheet(id, () => ({ ...props, id }));
     },
     closeSheet(id: number): void {
-      const sheets = store
-        .getState()
-        .sheets.map((sheet) => (sheet.id === id ? { ...sheet, isOpen: false } : sheet));
-      store.setState({ sheets });
+      updateSheet(id, (sheet) => ({ ...sheet, isOpen: false }));
     },
     removeSheet(id: number): void {
       store.setState({ sheets: store.getState().sheets.filter((sheet) => sheet.id !== id) });
     },
     /** Calls the `onClose` of an open sheet. */
     requestClose(id: number): void {
-      const sheet = findSheet(id);
+      const sheet = findSheet(store.getState(), id);
       if (sheet?.isOpen) sheet.onClose();
     },
   };
@@ -69,7 +75,7 @@ export function useSheetProp<Name extends keyof SheetProps>(
   id: number,
   name: Name,
 ): SheetProps[Name] | undefined {
-  return useStore(useSheetStack().store, ({ sheets }) => sheets.find((sheet) => sheet.id === id)?.[name]);
+  return useStore(useSheetStack().store, (state) => findSheet(state, id)?.[name]);
 }
 
 export function useIsTopSheet(id: number): boolean {
